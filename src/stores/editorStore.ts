@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { CellPosition, Chart, IndexRange } from '@/domain/chart/chart';
+import type { Selection } from '@/domain/chart/selection';
+
+export type ToolMode = 'tap' | 'paint' | 'select';
+
+export interface EditorState {
+  chartId: string | null;
+  chart: Chart | null;
+  /** The only rows that display differently from the previous `chart`. Null means all rows. */
+  changedRowRange: IndexRange | null;
+  /** Drawn instead of `chart` while a sheet previews an uncommitted edit. */
+  previewChart: Chart | null;
+  toolMode: ToolMode;
+  activePaletteIndex: number;
+  selection: Selection | null;
+  /** The top left cell of the floating copy of `selection`, while a duplicate is being positioned. */
+  pastePosition: CellPosition | null;
+  /** Outlined and scrolled into view: a header menu's target or a weaving check finding. */
+  highlightedRegion: Selection | null;
+  isStrokeActive: boolean;
+  isMirrorPaintEnabled: boolean;
+  isColumnPaintEnabled: boolean;
+}
+
+export const INITIAL_EDITOR_STATE: EditorState = {
+  chartId: null,
+  chart: null,
+  changedRowRange: null,
+  previewChart: null,
+  toolMode: 'tap',
+  activePaletteIndex: 1,
+  selection: null,
+  pastePosition: null,
+  highlightedRegion: null,
+  isStrokeActive: false,
+  isMirrorPaintEnabled: false,
+  isColumnPaintEnabled: false,
+};
+
+export function createEditorStore(): StoreApi<EditorState> {
+  return createStore<EditorState>(() => INITIAL_EDITOR_STATE);
+}
