@@ -1,0 +1,51 @@
+import type { Chart } from '@/domain/chart/chart';
+
+import { getWarpEnds } from './warpEnds';
+import type { WarpPlanInputs } from './warpPlanInputs';
+
+export interface WarpYarn {
+  readonly paletteIndex: number;
+  readonly warpEndCount: number;
+  readonly yarnLength: number;
+}
+
+/** Lengths are unrounded, in the unit of the inputs. */
+export interface WarpPlan {
+  readonly warpEndCount: number;
+  readonly heddleCount: number;
+  readonly bandWidth: number;
+  /** Before shrinkage. */
+  readonly wovenLength: number;
+  readonly warpLength: number;
+  /** Rounded to a whole row. */
+  readonly rowCount: number;
+  /** Passes through the whole chart; fractional. */
+  readonly repeatCount: number;
+  /** In palette order. */
+  readonly yarns: readonly WarpYarn[];
+}
+
+export function calculateWarpPlan(chart: Chart, inputs: WarpPlanInputs): WarpPlan {
+  const warpEnds = getWarpEnds(chart);
+  const wovenLength = inputs.finishedLength / (1 - inputs.shrinkagePercent / 100);
+  const warpLength = wovenLength / (1 - inputs.takeUpPercent / 100) + inputs.loomWasteLength;
+  const rowCount = Math.round(wovenLength * inputs.rowsPerUnit);
+
+  const yarns = [...chart.palette.keys()]
+    .map((paletteIndex) => {
+      const warpEndCount = warpEnds.filter((endColor) => endColor === paletteIndex).length;
+      return { paletteIndex, warpEndCount, yarnLength: warpLength * warpEndCount };
+    })
+    .filter(({ warpEndCount }) => warpEndCount > 0);
+
+  return {
+    warpEndCount: warpEnds.length,
+    heddleCount: Math.ceil(warpEnds.length / 2),
+    bandWidth: warpEnds.length / inputs.endsPerUnit,
+    wovenLength,
+    warpLength,
+    rowCount,
+    repeatCount: rowCount / chart.height,
+    yarns,
+  };
+}
