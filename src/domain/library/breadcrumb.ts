@@ -1,0 +1,14 @@
+import type { Folder } from './library';
+
+export type BreadcrumbSegment =
+  /** A null `folder` is the library root. */
+  | { readonly kind: 'folder'; readonly folder: Folder | null }
+  /** Stands for the ancestors that do not fit. */
+  | { readonly kind: 'overflow' };
+
+/** Keeps the root and the innermost folders of `path`. `maxSegmentCount` must be at least 3. */
+export function getBreadcrumbSegments(path: readonly Folder[], maxSegmentCount: number): BreadcrumbSegment[] {
+  const segments = [null, ...path].map((folder): BreadcrumbSegment => ({ kind: 'folder', folder }));
+  if (segments.length <= maxSegmentCount) return segments;
+  return [segments[0], { kind: 'overflow' }, ...segments.slice(2 - maxSegmentCount)];
+}
