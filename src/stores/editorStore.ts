@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CellPosition, Chart, IndexRange } from '@/domain/chart/chart';
 import type { Selection } from '@/domain/chart/selection';
+import { EMPTY_HISTORY, type EditHistory } from '@/domain/history/history';
+import type { NudgeOptions } from '@/domain/selection/nudge';
 
 export type ToolMode = 'tap' | 'paint' | 'select';
 
@@ -12,6 +14,7 @@ export interface EditorState {
   changedRowRange: IndexRange | null;
   /** Drawn instead of `chart` while a sheet previews an uncommitted edit. */
   previewChart: Chart | null;
+  history: EditHistory;
   toolMode: ToolMode;
   activePaletteIndex: number;
   selection: Selection | null;
@@ -19,6 +22,7 @@ export interface EditorState {
   pastePosition: CellPosition | null;
   /** Outlined and scrolled into view: a header menu's target or a weaving check finding. */
   highlightedRegion: Selection | null;
+  nudgeOptions: NudgeOptions;
   isStrokeActive: boolean;
   isMirrorPaintEnabled: boolean;
   isColumnPaintEnabled: boolean;
@@ -29,11 +33,13 @@ export const INITIAL_EDITOR_STATE: EditorState = {
   chart: null,
   changedRowRange: null,
   previewChart: null,
+  history: EMPTY_HISTORY,
   toolMode: 'tap',
   activePaletteIndex: 1,
   selection: null,
   pastePosition: null,
   highlightedRegion: null,
+  nudgeOptions: { step: 1, isWrapEnabled: false },
   isStrokeActive: false,
   isMirrorPaintEnabled: false,
   isColumnPaintEnabled: false,
