@@ -1,0 +1,12 @@
+import type { Runtime } from '@/actions/runtime';
+import type { RecoveryNotice } from '@/domain/recovery/recoveryNotice';
+
+export function addRecoveryNotice({ storageStore }: Runtime, notice: RecoveryNotice): void {
+  storageStore.setState(({ recoveryNotices }) => ({ recoveryNotices: [...recoveryNotices, notice] }));
+}
+
+export function dismissRecoveryNotice({ storageStore }: Runtime, notice: RecoveryNotice): void {
+  storageStore.setState(({ recoveryNotices }) => ({
+    recoveryNotices: recoveryNotices.filter((otherNotice) => otherNotice !== notice),
+  }));
+}

@@ -1,0 +1,39 @@
+/** Why a file was refused. Each `type` has a message that interpolates the other fields. */
+export type FormatProblem =
+  | { type: 'unreadable' }
+  | { type: 'empty' }
+  | { type: 'invalidEncoding' }
+  | { type: 'invalidJson' }
+  | { type: 'wrongFormat' }
+  | { type: 'newerVersion'; version: number }
+  | { type: 'invalidField'; fieldPath: string }
+  | { type: 'invalidSize'; width: number; height: number }
+  | { type: 'invalidBase64' }
+  | { type: 'cellCountMismatch'; expectedCount: number; actualCount: number }
+  | { type: 'cellOutsidePalette'; rowNumber: number; columnNumber: number }
+  | { type: 'invalidPaletteSize'; colorCount: number }
+  | { type: 'invalidPaletteIndices' }
+  | { type: 'invalidHex'; hex: string }
+  | { type: 'overrideOutsideChart'; columnKey: string; width: number }
+  | { type: 'overrideOutsidePalette'; columnNumber: number }
+  | { type: 'chartFileTooLarge' }
+  | { type: 'backupTooLarge' }
+  | { type: 'manifestTooLarge' }
+  | { type: 'tooManyEntries'; entryCount: number }
+  | { type: 'corruptZip' }
+  | { type: 'encryptedZip' }
+  | { type: 'unsupportedCompression' }
+  | { type: 'emptyZip' }
+  | { type: 'invalidManifest' }
+  | { type: 'missingEntry'; entryName: string }
+  | { type: 'invalidEntry'; entryName: string };
+
+export class FormatError extends Error {
+  readonly problem: FormatProblem;
+
+  constructor(problem: FormatProblem) {
+    super(`file contents are invalid: ${JSON.stringify(problem)}`);
+    this.name = 'FormatError';
+    this.problem = problem;
+  }
+}
