@@ -1,0 +1,47 @@
+import type { Axis, Chart, ChartSize, IndexRange } from '@/domain/chart/chart';
+import { getRowIndex, getRowNumberRange, type NumberRange } from '@/domain/chart/rowNumbers';
+import { getSelectionRowRanges, type Selection } from '@/domain/chart/selection';
+
+/** By displayed number: `before` is the side of the lower numbers. */
+export type InsertSide = 'before' | 'after';
+
+/** A line is a row or a column, depending on `axis`. */
+export function getLineCount(size: ChartSize, axis: Axis): number {
+  return axis === 'row' ? size.height : size.width;
+}
+
+export function assertLineRange(size: ChartSize, axis: Axis, { startIndex, endIndex }: IndexRange): void {
+  const lineCount = getLineCount(size, axis);
+  if (!(startIndex >= 0 && startIndex < endIndex && endIndex <= lineCount)) {
+    throw new RangeError(`${axis} range [${startIndex}, ${endIndex}) is empty or outside [0, ${lineCount})`);
+  }
+}
+
+/** Returns the empty range at `side` of `range`. */
+export function getInsertionPoint(chart: Chart, axis: Axis, range: IndexRange, side: InsertSide): IndexRange {
+  const isNumberingReversed = axis === 'row' && chart.rowDirection === 'bottomUp';
+  const startSide: InsertSide = isNumberingReversed ? 'after' : 'before';
+  const index = side === startSide ? range.startIndex : range.endIndex;
+  return { startIndex: index, endIndex: index };
+}
+
+export function getLineNumberRange(chart: Chart, axis: Axis, range: IndexRange): NumberRange {
+  return axis === 'row'
+    ? getRowNumberRange(chart, range)
+    : { firstNumber: range.startIndex + 1, lastNumber: range.endIndex };
+}
+
+/** The inverse of `getLineNumberRange`. It accepts the two numbers in either order. */
+export function getLineIndexRange(chart: Chart, axis: Axis, numberRange: NumberRange): IndexRange {
+  const indices = [numberRange.firstNumber, numberRange.lastNumber].map((lineNumber) =>
+    axis === 'row' ? getRowIndex(chart, lineNumber) : lineNumber - 1,
+  );
+  return { startIndex: Math.min(...indices), endIndex: Math.max(...indices) + 1 };
+}
+
+/** Returns the selected lines, or line number 1. Rows that wrap past the bottom edge are excluded. */
+export function getDefaultLineRange(chart: Chart, axis: Axis, selection: Selection | null): IndexRange {
+  if (!selection) return getLineIndexRange(chart, axis, { firstNumber: 1, lastNumber: 1 });
+  if (axis === 'row') return getSelectionRowRanges(selection, chart.height)[0];
+  return { startIndex: selection.columnIndex, endIndex: selection.columnIndex + selection.columnCount };
+}
