@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CellPosition, Chart, IndexRange } from '@/domain/chart/chart';
 import type { Selection } from '@/domain/chart/selection';
 import { EMPTY_HISTORY, type EditHistory } from '@/domain/history/history';
-import type { NudgeOptions } from '@/domain/selection/nudge';
+import { canNudge, type NudgeDirection, type NudgeOptions } from '@/domain/selection/nudge';
 
 export type ToolMode = 'tap' | 'paint' | 'select';
 
@@ -11,7 +11,7 @@ export interface EditorState {
   chartId: string | null;
   chart: Chart | null;
   /** The only rows that display differently from the previous `chart`. Null means all rows. */
-  changedRowRange: IndexRange | null;
+  changedRowRanges: readonly IndexRange[] | null;
   /** Drawn instead of `chart` while a sheet previews an uncommitted edit. */
   previewChart: Chart | null;
   history: EditHistory;
@@ -31,7 +31,7 @@ export interface EditorState {
 export const INITIAL_EDITOR_STATE: EditorState = {
   chartId: null,
   chart: null,
-  changedRowRange: null,
+  changedRowRanges: null,
   previewChart: null,
   history: EMPTY_HISTORY,
   toolMode: 'tap',
@@ -47,4 +47,18 @@ export const INITIAL_EDITOR_STATE: EditorState = {
 
 export function createEditorStore(): StoreApi<EditorState> {
   return createStore<EditorState>(() => INITIAL_EDITOR_STATE);
+}
+
+export function selectCanNudge(
+  { chart, selection, nudgeOptions }: EditorState,
+  direction: NudgeDirection,
+): boolean {
+  return chart !== null && selection !== null && canNudge(chart, selection, direction, nudgeOptions);
+}
+
+/** Returns the chart edge that disables Nudge up or Nudge down. */
+export function selectBlockingEdge(state: EditorState): 'top' | 'bottom' | 'both' | null {
+  const canNudgeDown = selectCanNudge(state, 'down');
+  if (selectCanNudge(state, 'up')) return canNudgeDown ? null : 'bottom';
+  return canNudgeDown ? 'top' : 'both';
 }

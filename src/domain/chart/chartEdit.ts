@@ -10,8 +10,11 @@ export interface RowSplice {
 export interface ChartEdit {
   /** The chart after the edit. */
   readonly chart: Chart;
-  /** The only rows whose cells can differ, for an edit that keeps the size. Defaults to all rows. */
-  readonly changedRowRange?: IndexRange;
+  /**
+   * The only rows whose cells can differ, for an edit that keeps the size. Defaults to all rows. The
+   * ranges can be in any order and can overlap.
+   */
+  readonly changedRowRanges?: readonly IndexRange[];
   /** Required when the edit changes the height. */
   readonly rowSplice?: RowSplice;
 }
@@ -24,8 +27,19 @@ export function getEnclosingRange(ranges: readonly IndexRange[]): IndexRange {
   };
 }
 
-export function getChangedRowRange(edit: ChartEdit): IndexRange {
-  return edit.changedRowRange ?? { startIndex: 0, endIndex: edit.chart.height };
+/** Returns the edit's changed rows as sorted, disjoint ranges. */
+export function getChangedRowRanges({ chart, changedRowRanges }: ChartEdit): IndexRange[] {
+  if (!changedRowRanges) return [{ startIndex: 0, endIndex: chart.height }];
+  const mergedRanges: { startIndex: number; endIndex: number }[] = [];
+  for (const range of [...changedRowRanges].sort((left, right) => left.startIndex - right.startIndex)) {
+    const lastRange = mergedRanges.at(-1);
+    if (lastRange && range.startIndex <= lastRange.endIndex) {
+      lastRange.endIndex = Math.max(lastRange.endIndex, range.endIndex);
+    } else {
+      mergedRanges.push({ ...range });
+    }
+  }
+  return mergedRanges;
 }
 
 /** Returns one edit with the effect of `firstEdit` and then `secondEdit`. Both must keep the height. */
@@ -35,6 +49,6 @@ export function mergeEdits(firstEdit: ChartEdit, secondEdit: ChartEdit): ChartEd
   }
   return {
     chart: secondEdit.chart,
-    changedRowRange: getEnclosingRange([firstEdit, secondEdit].map(getChangedRowRange)),
+    changedRowRanges: [firstEdit, secondEdit].flatMap(getChangedRowRanges),
   };
 }

@@ -35,6 +35,7 @@ export function createFullSelection({ width, height }: ChartSize): Selection {
 
 /** Returns the part of `region` inside a chart of `size`, with no wrapping, or null if there is none. */
 export function clipRegion(region: Selection, size: ChartSize): Selection | null {
+  'worklet';
   const rowIndex = Math.max(region.rowIndex, 0);
   const columnIndex = Math.max(region.columnIndex, 0);
   const rowCount = Math.min(region.rowIndex + region.rowCount, size.height) - rowIndex;

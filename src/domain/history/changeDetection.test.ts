@@ -1,7 +1,7 @@
 import type { Chart } from '@/domain/chart/chart';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
 
-import { getRedrawRowRange, hasChanges } from './changeDetection';
+import { getRedrawRowRanges, hasChanges } from './changeDetection';
 
 const WHITE = { hex: '#FFFFFF' };
 
@@ -37,11 +37,11 @@ describe('hasChanges', () => {
   });
 });
 
-test('getRedrawRowRange ignores changedRowRange when the overrides change too', () => {
+test('getRedrawRowRanges ignores changedRowRanges when the overrides change too', () => {
   const edit = {
     chart: createTestChart({ columnPalettes: {} }),
-    changedRowRange: { startIndex: 0, endIndex: 1 },
+    changedRowRanges: [{ startIndex: 0, endIndex: 1 }],
   };
 
-  expect(getRedrawRowRange(createTestChart(), edit)).toBeNull();
+  expect(getRedrawRowRanges(createTestChart(), edit)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { Chart, IndexRange } from '@/domain/chart/chart';
-import { getChangedRowRange, type ChartEdit } from '@/domain/chart/chartEdit';
+import { getChangedRowRanges, type ChartEdit } from '@/domain/chart/chartEdit';
 
 function hasEqualSize(chart: Chart, otherChart: Chart): boolean {
   return chart.width === otherChart.width && chart.height === otherChart.height;
@@ -42,16 +42,17 @@ function hasEqualCells({ cells, width }: Chart, { cells: otherCells }: Chart, ro
 }
 
 /** Returns the only rows that `edit` can display differently, or null if it changes size or colors. */
-export function getRedrawRowRange(chart: Chart, edit: ChartEdit): IndexRange | null {
+export function getRedrawRowRanges(chart: Chart, edit: ChartEdit): IndexRange[] | null {
   const keepsSizeAndColors =
     hasEqualSize(chart, edit.chart) &&
     hasEqualPalette(chart, edit.chart) &&
     hasEqualOverrides(chart, edit.chart);
   if (!keepsSizeAndColors) return null;
-  return chart.cells === edit.chart.cells ? { startIndex: 0, endIndex: 0 } : getChangedRowRange(edit);
+  return chart.cells === edit.chart.cells ? [] : getChangedRowRanges(edit);
 }
 
 export function hasChanges(chart: Chart, edit: ChartEdit): boolean {
-  const rowRange = getRedrawRowRange(chart, edit);
-  return !rowRange || !hasEqualGuides(chart, edit.chart) || !hasEqualCells(chart, edit.chart, rowRange);
+  const rowRanges = getRedrawRowRanges(chart, edit);
+  if (!rowRanges || !hasEqualGuides(chart, edit.chart)) return true;
+  return rowRanges.some((rowRange) => !hasEqualCells(chart, edit.chart, rowRange));
 }

@@ -8,7 +8,7 @@ test('a patch retains only the memory of the changed rows', () => {
   const chart = createChart({ width: 400, height: 2000 }, 'pickup');
   const edit = fillRegion(chart, { rowIndex: 50, columnIndex: 0, rowCount: 10, columnCount: 1 }, 1);
 
-  expect(createInversePatch(chart, edit).rowCells.buffer.byteLength).toBe(4000);
+  expect(createInversePatch(chart, edit).rowReplacements[0].cells.buffer.byteLength).toBe(4000);
 });
 
 test('the patch of a palette edit holds no cells', () => {
@@ -16,7 +16,7 @@ test('the patch of a palette edit holds no cells', () => {
 
   const patch = createInversePatch(chart, { chart: { ...chart, palette: [{ hex: '#123456' }] } });
 
-  expect(patch.rowCells).toHaveLength(0);
+  expect(patch.rowReplacements).toEqual([]);
 });
 
 test('the patch of a row deletion inserts the rows again', () => {

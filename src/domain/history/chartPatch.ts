@@ -1,27 +1,33 @@
 import type { Chart, IndexRange } from '@/domain/chart/chart';
-import { getChangedRowRange, type ChartEdit, type RowSplice } from '@/domain/chart/chartEdit';
+import { getChangedRowRanges, type ChartEdit, type RowSplice } from '@/domain/chart/chartEdit';
+
+interface RowReplacement {
+  /** The rows to remove from the chart that the patch is applied to. */
+  readonly rowRange: IndexRange;
+  /** The cells of the rows that replace them, at the patch's width. */
+  readonly cells: Uint8Array;
+}
+
+type ChartProperties = Pick<Chart, 'width' | 'height' | 'palette' | 'columnPalettes' | 'guides'>;
 
 /** Restores an earlier state of a chart's contents. `ChartOptions` are outside the history. */
-export interface ChartPatch extends Pick<
-  Chart,
-  'width' | 'height' | 'palette' | 'columnPalettes' | 'guides'
-> {
-  /** The rows to remove from the chart that the patch is applied to. */
-  readonly replacedRowRange: IndexRange;
-  /** The cells of the rows that replace them, `width` to a row. */
-  readonly rowCells: Uint8Array;
+export interface ChartPatch extends ChartProperties {
+  /** A patch that changes the size has exactly one. */
+  readonly rowReplacements: readonly RowReplacement[];
   readonly rowSplice?: RowSplice;
 }
 
-/** Returns the rows of `chart` whose cells `edit` replaces, and the number of rows that replace them. */
-function getCellSplice(chart: Chart, edit: ChartEdit): RowSplice {
+/** Returns each range of `chart`'s rows whose cells `edit` replaces, with the row count that replaces it. */
+function getCellSplices(chart: Chart, edit: ChartEdit): RowSplice[] {
   if (edit.chart.width !== chart.width) {
-    return { startIndex: 0, deletedCount: chart.height, insertedCount: edit.chart.height };
+    return [{ startIndex: 0, deletedCount: chart.height, insertedCount: edit.chart.height }];
   }
-  if (edit.rowSplice) return edit.rowSplice;
-  const { startIndex, endIndex } = getChangedRowRange(edit);
-  const rowCount = edit.chart.cells === chart.cells ? 0 : endIndex - startIndex;
-  return { startIndex, deletedCount: rowCount, insertedCount: rowCount };
+  if (edit.rowSplice) return [edit.rowSplice];
+  if (edit.chart.cells === chart.cells) return [];
+  return getChangedRowRanges(edit).map(({ startIndex, endIndex }) => {
+    const rowCount = endIndex - startIndex;
+    return { startIndex, deletedCount: rowCount, insertedCount: rowCount };
+  });
 }
 
 function assertRowSplice(chart: Chart, { chart: editedChart, rowSplice }: ChartEdit): void {
@@ -41,35 +47,34 @@ function invertRowSplice({ startIndex, deletedCount, insertedCount }: RowSplice)
 export function createInversePatch(chart: Chart, edit: ChartEdit): ChartPatch {
   assertRowSplice(chart, edit);
   const { width, height, palette, columnPalettes, guides } = chart;
-  const { startIndex, deletedCount, insertedCount } = getCellSplice(chart, edit);
-  return {
-    width,
-    height,
-    palette,
-    columnPalettes,
-    guides,
-    replacedRowRange: { startIndex, endIndex: startIndex + insertedCount },
+  const rowReplacements = getCellSplices(chart, edit).map(({ startIndex, deletedCount, insertedCount }) => ({
+    rowRange: { startIndex, endIndex: startIndex + insertedCount },
     // A subarray() view would keep all of chart.cells in memory.
-    rowCells: chart.cells.slice(startIndex * width, (startIndex + deletedCount) * width),
-    rowSplice: edit.rowSplice && invertRowSplice(edit.rowSplice),
-  };
+    cells: chart.cells.slice(startIndex * width, (startIndex + deletedCount) * width),
+  }));
+  const rowSplice = edit.rowSplice && invertRowSplice(edit.rowSplice);
+  return { width, height, palette, columnPalettes, guides, rowReplacements, rowSplice };
 }
 
-function replaceRows(chart: Chart, rowRange: IndexRange, rowCells: Uint8Array): Uint8Array {
-  const precedingCells = chart.cells.subarray(0, rowRange.startIndex * chart.width);
-  const followingCells = chart.cells.subarray(rowRange.endIndex * chart.width);
-  const cells = new Uint8Array(precedingCells.length + rowCells.length + followingCells.length);
+function replaceRows(sourceCells: Uint8Array, width: number, replacement: RowReplacement): Uint8Array {
+  const precedingCells = sourceCells.subarray(0, replacement.rowRange.startIndex * width);
+  const followingCells = sourceCells.subarray(replacement.rowRange.endIndex * width);
+  const cells = new Uint8Array(precedingCells.length + replacement.cells.length + followingCells.length);
   cells.set(precedingCells);
-  cells.set(rowCells, precedingCells.length);
-  cells.set(followingCells, precedingCells.length + rowCells.length);
+  cells.set(replacement.cells, precedingCells.length);
+  cells.set(followingCells, precedingCells.length + replacement.cells.length);
   return cells;
 }
 
 export function applyPatch(chart: Chart, patch: ChartPatch): { edit: ChartEdit; inversePatch: ChartPatch } {
-  const { replacedRowRange, rowCells, rowSplice, ...contents } = patch;
-  const patchedChart = { ...chart, ...contents, cells: replaceRows(chart, replacedRowRange, rowCells) };
+  const { rowReplacements, rowSplice, ...properties } = patch;
+  const cells = rowReplacements.reduce(
+    (sourceCells, replacement) => replaceRows(sourceCells, chart.width, replacement),
+    chart.cells,
+  );
+  const patchedChart = { ...chart, ...properties, cells };
   const edit = rowSplice
     ? { chart: patchedChart, rowSplice }
-    : { chart: patchedChart, changedRowRange: replacedRowRange };
+    : { chart: patchedChart, changedRowRanges: rowReplacements.map(({ rowRange }) => rowRange) };
   return { edit, inversePatch: createInversePatch(chart, edit) };
 }

@@ -50,8 +50,8 @@ export function recordEdit(
   }
 
   const earlierEntries = history.undo.slice(0, -1);
-  const initialChart = applyPatch(chart, lastEntry.patch).edit.chart;
-  const groupEdit = mergeEdits({ chart, changedRowRange: lastEntry.patch.replacedRowRange }, edit);
+  const { chart: initialChart, changedRowRanges } = applyPatch(chart, lastEntry.patch).edit;
+  const groupEdit = mergeEdits({ chart, changedRowRanges }, edit);
   if (!hasChanges(initialChart, groupEdit)) return { undo: earlierEntries, redo: [] };
 
   const before = lastEntry.selectionChange?.before;

@@ -1,5 +1,5 @@
 import type { CellPosition, Chart, ChartSize } from '@/domain/chart/chart';
-import { getEnclosingRange, type ChartEdit } from '@/domain/chart/chartEdit';
+import type { ChartEdit } from '@/domain/chart/chartEdit';
 import { clipRegion, getSelectionRowRanges, type Selection } from '@/domain/chart/selection';
 
 /** A rectangle of palette indices, row-major, that shares no memory with its source. */
@@ -31,7 +31,7 @@ export function replaceSelection(chart: Chart, selection: Selection, motif: Moti
   }
   return {
     chart: { ...chart, cells },
-    changedRowRange: getEnclosingRange(getSelectionRowRanges(selection, chart.height)),
+    changedRowRanges: getSelectionRowRanges(selection, chart.height),
   };
 }
 

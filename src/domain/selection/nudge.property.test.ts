@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import type { Chart } from '@/domain/chart/chart';
-import { getChangedRowRange } from '@/domain/chart/chartEdit';
+import { getChangedRowRanges } from '@/domain/chart/chartEdit';
 import type { Selection } from '@/domain/chart/selection';
 import { applyPatch, createInversePatch } from '@/domain/history/chartPatch';
 import { selectedChartArbitrary } from '@dev/testing/selectionArbitrary';
@@ -94,16 +94,16 @@ test('no cell outside the selection and the displaced lines changes', () => {
   );
 });
 
-test('every changed cell is inside changedRowRange', () => {
+test('every changed cell is inside changedRowRanges', () => {
   fc.assert(
     fc.property(nudgeArbitrary, ({ chart, result }) => {
-      const { startIndex, endIndex } = getChangedRowRange(result.edit);
+      const rowRanges = getChangedRowRanges(result.edit);
 
-      const changedCells = findChangedCells(chart, result.edit.chart);
-
-      expect(changedCells.filter(({ rowIndex }) => rowIndex < startIndex || rowIndex >= endIndex)).toEqual(
-        [],
+      const outsideCells = findChangedCells(chart, result.edit.chart).filter(({ rowIndex }) =>
+        rowRanges.every(({ startIndex, endIndex }) => rowIndex < startIndex || rowIndex >= endIndex),
       );
+
+      expect(outsideCells).toEqual([]);
     }),
   );
 });

@@ -1,3 +1,4 @@
+import { getChangedRowRanges } from '@/domain/chart/chartEdit';
 import type { Selection } from '@/domain/chart/selection';
 import { createChartFromRows, formatRows } from '@dev/testing/chartBuilders';
 
@@ -60,12 +61,15 @@ test('a step of 2 keeps the displaced rows in order', () => {
   });
 });
 
-test('a nudge reports only the selected and displaced rows as changed', () => {
+test('a nudge through the edge reports only the selected and displaced rows as changed', () => {
   const chart = createChartFromRows(SINGLE_COLUMN);
 
-  const result = nudgeRegion(chart, selectRows(3, 2), 'up', { step: 2, isWrapEnabled: false });
+  const result = nudgeRegion(chart, selectRows(1, 2), 'up', { step: 2, isWrapEnabled: true });
 
-  expect(result?.edit.changedRowRange).toEqual({ startIndex: 1, endIndex: 5 });
+  expect(result && getChangedRowRanges(result.edit)).toEqual([
+    { startIndex: 0, endIndex: 3 },
+    { startIndex: 5, endIndex: 6 },
+  ]);
 });
 
 test('column overrides stay with their column through a sideways nudge', () => {
