@@ -4,6 +4,7 @@ import { createChartFromRows, formatRows } from '@dev/testing/chartBuilders';
 import {
   fillPebbleRows,
   getRegionInsideBorders,
+  setPebbleColor,
   suggestPebbleColors,
   type PebblePattern,
 } from './pebbleFill';
@@ -89,4 +90,12 @@ test('suggestPebbleColors returns null for a palette of one color', () => {
   const chart = createChartFromRows(['AAAA'], { palette: [{ hex: '#FFFFFF' }] });
 
   expect(suggestPebbleColors(chart, getRegionInsideBorders(chart), 0)).toBeNull();
+});
+
+test('setPebbleColor replaces one color of the pair', () => {
+  expect(setPebbleColor(PATTERN, 1, 3).paletteIndices).toEqual([0, 3]);
+});
+
+test('setPebbleColor exchanges the colors when given the other one', () => {
+  expect(setPebbleColor(PATTERN, 0, 1).paletteIndices).toEqual([1, 0]);
 });

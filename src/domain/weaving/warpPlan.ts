@@ -1,7 +1,10 @@
 import type { Chart } from '@/domain/chart/chart';
 
 import { getWarpEnds } from './warpEnds';
-import type { WarpPlanInputs } from './warpPlanInputs';
+import type { LengthUnit, WarpPlanInputs } from './warpPlanInputs';
+
+const CENTIMETERS_PER_METER = 100;
+const INCHES_PER_YARD = 36;
 
 export interface WarpYarn {
   readonly paletteIndex: number;
@@ -48,4 +51,15 @@ export function calculateWarpPlan(chart: Chart, inputs: WarpPlanInputs): WarpPla
     repeatCount: rowCount / chart.height,
     yarns,
   };
+}
+
+/** Converts centimeters to meters and inches to yards, the units in which yarn is sold. */
+export function convertToYarnUnit(length: number, unit: LengthUnit): number {
+  return length / (unit === 'centimeter' ? CENTIMETERS_PER_METER : INCHES_PER_YARD);
+}
+
+/** Rounds up to one decimal, so that a measured warp is never short. */
+export function roundUpLength(length: number): number {
+  // toFixed removes floating-point error, which would otherwise round an exact tenth up to the next.
+  return Math.ceil(Number((length * 10).toFixed(6))) / 10;
 }

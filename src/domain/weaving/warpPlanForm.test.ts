@@ -7,13 +7,14 @@ test.each([
   ['12.5', 12.5],
   ['12,5', 12.5],
   [',5', 0.5],
+  ['0,125', 0.125],
   ['12,', 12],
   [' 12 ', 12],
 ])('the form reads %j as %d', (text, expectedValue) => {
   expect(finishedLength.parse(text)).toBe(expectedValue);
 });
 
-test.each(['', ',', '1,2,3', '1.200,5', '-3', '1e3', '12 cm', '0'])(
+test.each(['', ',', '1,2,3', '1.200,5', '1,200', '-3', '1e3', '12 cm', '0'])(
   'the form rejects a finished length of %j',
   (text) => {
     expect(finishedLength.safeParse(text).success).toBe(false);

@@ -3,6 +3,10 @@ import { z } from 'zod';
 import { warpPlanInputsSchema, type WarpPlanInputs } from './warpPlanInputs';
 
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+
+/** Matches text such as `1,200`, which can mean either 1200 or 1.2. */
+const AMBIGUOUS_COMMA_PATTERN = /^[1-9]\d{0,2},\d{3}$/;
+
 const DISPLAYED_DECIMAL_COUNT = 2;
 
 /** Accepts a decimal point or a decimal comma, because a phone's keypad has only its locale's. */
@@ -10,6 +14,7 @@ const decimalTextSchema = z
   .string()
   .trim()
   .regex(DECIMAL_PATTERN)
+  .refine((text) => !AMBIGUOUS_COMMA_PATTERN.test(text))
   .transform((text) => Number(text.replace(',', '.')));
 
 const { shape } = warpPlanInputsSchema;

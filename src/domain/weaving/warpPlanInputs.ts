@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
+export const LENGTH_UNITS = ['centimeter', 'inch'] as const;
+
+export const MAX_LOSS_PERCENT = 90;
+
 /** Lengths are in `unit`; `endsPerUnit` and `rowsPerUnit` are per one `unit`. */
 export const warpPlanInputsSchema = z.object({
-  unit: z.enum(['centimeter', 'inch']),
+  unit: z.enum(LENGTH_UNITS),
   finishedLength: z.number().positive(),
   endsPerUnit: z.number().positive(),
   rowsPerUnit: z.number().positive(),
-  takeUpPercent: z.number().min(0).max(90),
-  shrinkagePercent: z.number().min(0).max(90),
+  takeUpPercent: z.number().min(0).max(MAX_LOSS_PERCENT),
+  shrinkagePercent: z.number().min(0).max(MAX_LOSS_PERCENT),
   loomWasteLength: z.number().min(0),
 });
 
@@ -16,6 +20,13 @@ export type WarpPlanInputs = z.infer<typeof warpPlanInputsSchema>;
 export type LengthUnit = WarpPlanInputs['unit'];
 
 export type WarpPlanField = Exclude<keyof WarpPlanInputs, 'unit'>;
+
+/** In display order. The fields of a pair have the same dimension. */
+export const WARP_PLAN_FIELD_PAIRS: readonly (readonly WarpPlanField[])[] = [
+  ['finishedLength', 'loomWasteLength'],
+  ['endsPerUnit', 'rowsPerUnit'],
+  ['takeUpPercent', 'shrinkagePercent'],
+];
 
 const CENTIMETERS_PER_INCH = 2.54;
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Chart } from '@/domain/chart/chart';
 import type { Selection } from '@/domain/chart/selection';
 
@@ -5,7 +7,10 @@ import { findWarpFloats, findWeftFloats, type FloatFinding } from './floats';
 import { MAX_WARP_COLORS_PER_COLUMN } from './warpEnds';
 import { getColumnColors, getWeaveStructure } from './weaveStructure';
 
+export const MIN_FLOAT_LIMIT = 1;
 export const MAX_FLOAT_LIMIT = 99;
+
+export const floatLimitSchema = z.int().min(MIN_FLOAT_LIMIT).max(MAX_FLOAT_LIMIT);
 
 export interface ExcessColorsFinding {
   readonly kind: 'excessColors';

@@ -1,0 +1,54 @@
+import Printer from 'lucide-react-native/icons/printer';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PrintSheet } from '@/components/printing/PrintSheet';
+import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { LargeTitleScreen } from '@/components/ui/LargeTitleScreen';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { WarpPlanContent } from '@/components/weaving/WarpPlanContent';
+import { useOpenSheet } from '@/contexts/SheetContext';
+import { useChart } from '@/hooks/useChart';
+import { useChartDetails } from '@/hooks/useChartDetails';
+import type { ScreenProps } from '@/types/navigation';
+
+const SKELETON_HEIGHTS = [104, 280, 200];
+
+export function WarpPlanScreen({ route }: ScreenProps<'WarpPlan'>): ReactElement {
+  const { chartId } = route.params;
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const details = useChartDetails(chartId);
+  const loadState = useChart(chartId);
+
+  if (!details || loadState.status === 'failed') {
+    return (
+      <ErrorScreen
+        title={t('common.chartError.title')}
+        message={t('common.chartError.message')}
+        hasBackButton
+      />
+    );
+  }
+
+  return (
+    <LargeTitleScreen
+      title={t('weaving.plan.title')}
+      subtitle={`${details.name} · ${t(`common.weaveTypes.${details.weaveType}`)}`}
+      headerTrailing={
+        <IconButton
+          icon={Printer}
+          label={t('weaving.print.title')}
+          onPress={() => openSheet(<PrintSheet chartId={chartId} />)}
+        />
+      }
+    >
+      {loadState.status === 'ready' ? (
+        <WarpPlanContent chartId={chartId} chart={loadState.chart} />
+      ) : (
+        SKELETON_HEIGHTS.map((height) => <Skeleton key={height} style={{ height }} />)
+      )}
+    </LargeTitleScreen>
+  );
+}
