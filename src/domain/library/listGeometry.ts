@@ -1,3 +1,5 @@
+import { clampNumber } from '@/domain/clampNumber';
+
 /** The library list's layout, in points. Every cell has the same size. */
 export interface ListGeometry {
   readonly itemCount: number;
@@ -77,7 +79,7 @@ export function findCellRegion(
   if (point.y < geometry.headerHeight || rowPosition < 0) return { kind: 'none' };
 
   const columnPosition = (point.x - geometry.cellsLeft) / geometry.cellWidth;
-  const columnIndex = Math.min(Math.max(Math.floor(columnPosition), 0), geometry.columnCount - 1);
+  const columnIndex = clampNumber(Math.floor(columnPosition), 0, geometry.columnCount - 1);
   const rowIndex = Math.floor(rowPosition);
   const itemIndex = rowIndex * geometry.columnCount + columnIndex;
   if (itemIndex >= geometry.itemCount) return { kind: 'afterLastCell' };
@@ -130,8 +132,8 @@ export function getAutoScrollOffset(
 
   const visibleTop = geometry.headerHeight + (geometry.breadcrumb?.height ?? 0);
   const zoneHeight = (geometry.viewportHeight - visibleTop) * AUTO_SCROLL_ZONE_RATIO;
-  const topDepth = Math.min(Math.max(1 - (point.y - visibleTop) / zoneHeight, 0), 1);
-  const bottomDepth = Math.min(Math.max(1 - (geometry.viewportHeight - point.y) / zoneHeight, 0), 1);
+  const topDepth = clampNumber(1 - (point.y - visibleTop) / zoneHeight, 0, 1);
+  const bottomDepth = clampNumber(1 - (geometry.viewportHeight - point.y) / zoneHeight, 0, 1);
   // The square keeps the start of each zone slow enough to drop on an item there.
   const speed = (bottomDepth ** 2 - topDepth ** 2) * MAX_AUTO_SCROLL_SPEED;
   if (speed === 0) return scrollOffset;

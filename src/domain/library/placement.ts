@@ -57,7 +57,7 @@ export function assertPlacement(
   if (refusal) throw new PlacementError(folderId, refusal);
 }
 
-function placeItem(item: LibraryItem, folderId: string | null, sortIndex: number): LibraryItem {
+export function placeItem(item: LibraryItem, folderId: string | null, sortIndex: number): LibraryItem {
   return item.kind === 'folder'
     ? { ...item, parentId: folderId, sortIndex }
     : { ...item, folderId, sortIndex };
