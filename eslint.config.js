@@ -102,6 +102,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['dev/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     ignores: testFiles,
     rules: {

@@ -55,6 +55,7 @@ export function createMemoryServices(): MemoryServices {
         return () => void wakeLockEvents.push('release');
       },
     },
+    systemAppearance: { applyTheme: () => {} },
     generateId: () => `id-${nextId++}`,
     printRequests,
     hapticEvents,

@@ -1,14 +1,18 @@
 import { z } from 'zod';
 
-import { MAX_CHART_HEIGHT, MAX_CHART_WIDTH } from './chart/chart';
+import { chartSizeSchema } from './chart/chartSizeSchema';
 import { sortOrderSchema } from './library/sortOrder';
+
+export const HINT_IDS = ['libraryDrag', 'twoFingerPan', 'headerMenu'] as const;
+
+export type HintId = (typeof HINT_IDS)[number];
 
 /** Each `catch` holds the default, so a missing or invalid value resets only its own key. */
 export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   tapAnywhere: z.boolean().catch(false),
-  defaultWidth: z.int().min(1).max(MAX_CHART_WIDTH).catch(20),
-  defaultHeight: z.int().min(1).max(MAX_CHART_HEIGHT).catch(30),
+  defaultWidth: chartSizeSchema.shape.width.catch(20),
+  defaultHeight: chartSizeSchema.shape.height.catch(30),
   countDirection: z.enum(['leftToRight', 'rightToLeft']).catch('leftToRight'),
   stylusOnlyPaint: z.boolean().catch(false),
   lastFolderId: z.string().nullable().catch(null),

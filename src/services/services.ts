@@ -1,3 +1,5 @@
+import type { Settings } from '@/domain/settings';
+
 import type { FileStore } from './fileStore';
 
 export type Unsubscribe = () => void;
@@ -93,6 +95,11 @@ export interface WakeLock {
   acquire(): Unsubscribe;
 }
 
+export interface SystemAppearance {
+  /** Applies the theme to system dialogs and to the window behind the app's views. */
+  applyTheme(theme: Settings['theme'], backgroundColor: string): void;
+}
+
 /** Everything that the app takes from the device. The entry point supplies it. */
 export interface Services {
   /** Persistent storage. */
@@ -108,5 +115,6 @@ export interface Services {
   crashReporter: CrashReporter;
   haptics: Haptics;
   wakeLock: WakeLock;
+  systemAppearance: SystemAppearance;
   generateId(): string;
 }

@@ -1,0 +1,30 @@
+import { useRef, type RefObject } from 'react';
+import { TextInput, type LayoutChangeEvent, type ScrollView, type View } from 'react-native';
+
+/** Leaves room for the error message under the field. */
+const INPUT_BOTTOM_MARGIN = 32;
+
+interface FocusedInputScroll {
+  scrollViewRef: RefObject<ScrollView | null>;
+  contentRef: RefObject<View | null>;
+  /** The scroll view's `onLayout`. */
+  scrollToFocusedInput: (event: LayoutChangeEvent) => void;
+}
+
+/** Keeps the focused text input visible when the keyboard reduces the height of its scroll view. */
+export function useScrollToFocusedInput(): FocusedInputScroll {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  function scrollToFocusedInput(event: LayoutChangeEvent): void {
+    const viewportHeight = event.nativeEvent.layout.height;
+    const focusedInput = TextInput.State.currentlyFocusedInput();
+    if (!focusedInput || !contentRef.current) return;
+    focusedInput.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const overflowHeight = top + height + INPUT_BOTTOM_MARGIN - viewportHeight;
+      if (overflowHeight > 0) scrollViewRef.current?.scrollTo({ y: Math.min(top, overflowHeight) });
+    });
+  }
+
+  return { scrollViewRef, contentRef, scrollToFocusedInput };
+}
