@@ -1,8 +1,9 @@
 import type { CellPosition, Chart, ChartSize, IndexRange, RowDirection } from '@/domain/chart/chart';
 import { getGuidePositions } from '@/domain/chart/guides';
 import type { Selection } from '@/domain/chart/selection';
+import { clampNumber } from '@/domain/clampNumber';
 
-import { clamp, type Point, type Rect } from './geometry';
+import type { Point, Rect } from './geometry';
 
 /** A chart's geometry without its cells, so that it is cheap to copy to the UI thread. */
 export interface ChartGrid extends ChartSize {
@@ -46,6 +47,14 @@ export function getCellAtPoint(grid: ChartGrid, viewport: Viewport, point: Point
   return { rowIndex, columnIndex };
 }
 
+export function getCellCenter(grid: ChartGrid, viewport: Viewport, cell: CellPosition): Point {
+  'worklet';
+  return {
+    x: viewport.x + (cell.columnIndex + getRowOffset(grid, cell.rowIndex) + 0.5) * viewport.cellSize,
+    y: viewport.y + (cell.rowIndex + 0.5) * viewport.cellSize,
+  };
+}
+
 export function containsCell(size: ChartSize, { rowIndex, columnIndex }: CellPosition): boolean {
   'worklet';
   return rowIndex >= 0 && rowIndex < size.height && columnIndex >= 0 && columnIndex < size.width;
@@ -54,8 +63,8 @@ export function containsCell(size: ChartSize, { rowIndex, columnIndex }: CellPos
 export function clampCell(size: ChartSize, cell: CellPosition): CellPosition {
   'worklet';
   return {
-    rowIndex: clamp(cell.rowIndex, 0, size.height - 1),
-    columnIndex: clamp(cell.columnIndex, 0, size.width - 1),
+    rowIndex: clampNumber(cell.rowIndex, 0, size.height - 1),
+    columnIndex: clampNumber(cell.columnIndex, 0, size.width - 1),
   };
 }
 
@@ -83,8 +92,8 @@ export function getVisibleRowRange(grid: ChartGrid, viewport: Viewport, bounds: 
   'worklet';
   const top = (bounds.y - viewport.y) / viewport.cellSize;
   return {
-    startIndex: clamp(Math.floor(top), 0, grid.height),
-    endIndex: clamp(Math.ceil(top + bounds.height / viewport.cellSize), 0, grid.height),
+    startIndex: clampNumber(Math.floor(top), 0, grid.height),
+    endIndex: clampNumber(Math.ceil(top + bounds.height / viewport.cellSize), 0, grid.height),
   };
 }
 
@@ -92,7 +101,7 @@ export function getVisibleColumnRange(grid: ChartGrid, viewport: Viewport, bound
   'worklet';
   const left = (bounds.x - viewport.x) / viewport.cellSize;
   return {
-    startIndex: clamp(Math.floor(left - getRowOffset(grid, 1)), 0, grid.width),
-    endIndex: clamp(Math.ceil(left + bounds.width / viewport.cellSize), 0, grid.width),
+    startIndex: clampNumber(Math.floor(left - getRowOffset(grid, 1)), 0, grid.width),
+    endIndex: clampNumber(Math.ceil(left + bounds.width / viewport.cellSize), 0, grid.width),
   };
 }

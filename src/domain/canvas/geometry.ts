@@ -10,14 +10,14 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 export function getDistance(first: Point, second: Point): number {
   'worklet';
   return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function subtractPoints(first: Point, second: Point): Point {
+  'worklet';
+  return { x: first.x - second.x, y: first.y - second.y };
 }
 
 export function getMidpoint(first: Point, second: Point): Point {

@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 
 import type { Chart, ChartSize, IndexRange, PaletteColor } from '@/domain/chart/chart';
-import { getDisplayedCells } from '@/domain/chart/displayedColors';
+import { resolvePaletteIndex } from '@/domain/chart/displayedColors';
 
 export const BYTES_PER_PIXEL = 4;
 
@@ -27,13 +27,23 @@ export function updateChartBitmap(bitmap: ChartBitmap, chart: Chart, rowRange: I
       `chart size ${chart.width}×${chart.height} differs from bitmap size ${bitmap.width}×${bitmap.height}`,
     );
   }
+  const { width, cells } = chart;
   const packedColors = packPalette(chart.palette);
-  const displayedCells = getDisplayedCells(chart, rowRange);
-  const cellCount = displayedCells.length;
-  const byteOffset = rowRange.startIndex * chart.width * BYTES_PER_PIXEL;
-  const packedPixels = new Uint32Array(bitmap.pixels.buffer, byteOffset, cellCount);
-  for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
-    packedPixels[cellIndex] = packedColors[displayedCells[cellIndex]];
+  const packedPixels = new Uint32Array(bitmap.pixels.buffer);
+  const endCellIndex = rowRange.endIndex * width;
+
+  // Column by column, so that a cell with an override costs no more than any other.
+  for (let columnIndex = 0; columnIndex < width; columnIndex++) {
+    const columnColors =
+      columnIndex in chart.columnPalettes
+        ? packedColors.map(
+            (_, paletteIndex) => packedColors[resolvePaletteIndex(chart, columnIndex, paletteIndex)],
+          )
+        : packedColors;
+    const startCellIndex = rowRange.startIndex * width + columnIndex;
+    for (let cellIndex = startCellIndex; cellIndex < endCellIndex; cellIndex += width) {
+      packedPixels[cellIndex] = columnColors[cells[cellIndex]];
+    }
   }
 }
 

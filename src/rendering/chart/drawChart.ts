@@ -16,7 +16,9 @@ import {
   type ChartGrid,
   type Viewport,
 } from '@/domain/canvas/chartGrid';
-import { clamp, intersectRects, type Rect } from '@/domain/canvas/geometry';
+import { intersectRects, type Rect } from '@/domain/canvas/geometry';
+import type { CellPosition } from '@/domain/chart/chart';
+import type { Selection } from '@/domain/chart/selection';
 
 import { createAliasedPaint } from './paints';
 
@@ -24,9 +26,15 @@ const MIN_GRID_LINE_CELL_SIZE = 6;
 const MIN_OFFSET_ROW_CELL_SIZE = 2;
 const MIN_GUIDELINE_DISTANCE = 4;
 
+// Line widths are a fraction of the cell size, up to a maximum.
+const GRID_LINE_WIDTH_RATIO = 1 / 28;
+const MAX_GRID_LINE_WIDTH = 2 / 3;
+const GUIDELINE_WIDTH_RATIO = 1 / 9;
+const MAX_GUIDELINE_WIDTH = 2;
+
 // Each line pairs a dark color with a light one, so that it shows on any cell color.
-const GRID_LINE_DARK_COLOR = 'rgba(0, 0, 0, 0.24)';
-const GRID_LINE_LIGHT_COLOR = 'rgba(255, 255, 255, 0.13)';
+const GRID_LINE_DARK_COLOR = 'rgba(0, 0, 0, 0.2)';
+const GRID_LINE_LIGHT_COLOR = 'rgba(255, 255, 255, 0.16)';
 const GUIDELINE_DARK_COLOR = '#111114';
 const GUIDELINE_LIGHT_COLOR = 'rgba(255, 255, 255, 0.6)';
 
@@ -46,21 +54,41 @@ interface LineStyle {
   readonly offset: number;
 }
 
-/** Draws `image`, which has one pixel per cell. */
-export function drawCells(canvas: SkCanvas, image: SkImage, view: ChartView): void {
+function roundUpToPixels(length: number, pixelRatio: number): number {
+  'worklet';
+  return Math.ceil(length * pixelRatio) / pixelRatio;
+}
+
+/** Draws the cells of `source` with their top left cell at `target`. `image` has one pixel per cell. */
+export function drawCellRegion(
+  canvas: SkCanvas,
+  image: SkImage,
+  view: ChartView,
+  source: Selection,
+  target: CellPosition,
+): void {
   'worklet';
   const { grid, viewport } = view;
   const filterMode = viewport.cellSize * view.pixelRatio < 1 ? FilterMode.Linear : FilterMode.Nearest;
-  const { startIndex, endIndex } = getVisibleRowRange(grid, viewport, view.bounds);
+  const visibleRange = getVisibleRowRange(grid, viewport, view.bounds);
+  const startIndex = Math.max(visibleRange.startIndex, target.rowIndex);
+  const endIndex = Math.min(visibleRange.endIndex, target.rowIndex + source.rowCount);
   const isOffsetVisible = grid.hasOffsetRows && viewport.cellSize >= MIN_OFFSET_ROW_CELL_SIZE;
   const rowCount = isOffsetVisible ? 1 : endIndex - startIndex;
 
   for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex += rowCount) {
-    const source = { x: 0, y: rowIndex, width: grid.width, height: rowCount };
-    const region = { rowIndex, rowCount, columnIndex: 0, columnCount: grid.width };
-    const destination = getRegionRect(grid, viewport, region);
-    canvas.drawImageRectOptions(image, source, destination, filterMode, MipmapMode.None, null);
+    const sourceY = source.rowIndex + rowIndex - target.rowIndex;
+    const sourceRect = { x: source.columnIndex, y: sourceY, width: source.columnCount, height: rowCount };
+    const region = { rowIndex, rowCount, columnIndex: target.columnIndex, columnCount: source.columnCount };
+    const targetRect = getRegionRect(grid, viewport, region);
+    canvas.drawImageRectOptions(image, sourceRect, targetRect, filterMode, MipmapMode.None, null);
   }
+}
+
+export function drawCells(canvas: SkCanvas, image: SkImage, view: ChartView): void {
+  'worklet';
+  const region = { rowIndex: 0, columnIndex: 0, rowCount: view.grid.height, columnCount: view.grid.width };
+  drawCellRegion(canvas, image, view, region, region);
 }
 
 function drawRowLines(canvas: SkCanvas, { grid, viewport, bounds }: ChartView, style: LineStyle): void {
@@ -127,7 +155,10 @@ export function drawGridLines(canvas: SkCanvas, view: ChartView): void {
   const positions: number[] = [];
   for (let position = Math.max(startIndex, 1); position < endIndex; position++) positions.push(position);
 
-  const darkWidth = Math.ceil(pixelRatio / 2) / pixelRatio;
+  const darkWidth = roundUpToPixels(
+    Math.min(viewport.cellSize * GRID_LINE_WIDTH_RATIO, MAX_GRID_LINE_WIDTH),
+    pixelRatio,
+  );
   const styles = [
     { color: GRID_LINE_DARK_COLOR, width: darkWidth, offset: -darkWidth },
     { color: GRID_LINE_LIGHT_COLOR, width: 1 / pixelRatio, offset: 0 },
@@ -148,7 +179,10 @@ export function drawGuidelines(canvas: SkCanvas, view: ChartView): void {
   const spacing = positions.length > 1 ? positions[1] - positions[0] : grid.width;
   if (positions.length === 0 || spacing * viewport.cellSize < MIN_GUIDELINE_DISTANCE) return;
 
-  const darkWidth = Math.ceil(clamp(viewport.cellSize / 12, 0.5, 2) * pixelRatio) / pixelRatio;
+  const darkWidth = roundUpToPixels(
+    Math.min(viewport.cellSize * GUIDELINE_WIDTH_RATIO, MAX_GUIDELINE_WIDTH),
+    pixelRatio,
+  );
   const lines = [
     { color: GUIDELINE_LIGHT_COLOR, width: darkWidth + 2 / pixelRatio },
     { color: GUIDELINE_DARK_COLOR, width: darkWidth },

@@ -1,0 +1,108 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { getEditableChart } from '@/actions/editor/editorSession';
+import type { Runtime } from '@/actions/runtime';
+import type { CanvasScene } from '@/domain/canvas/canvasScene';
+import { getChartGrid } from '@/domain/canvas/chartGrid';
+import { getBrushColorSpans, type BrushOptions } from '@/domain/canvas/stroke';
+import type { Chart, IndexRange } from '@/domain/chart/chart';
+import { createChartBitmap, updateChartBitmap, type ChartBitmap } from '@/rendering/chart/chartBitmap';
+import type { Unsubscribe } from '@/services/services';
+
+/** The part of the scene that comes from the stores. */
+export type SceneContent = Omit<CanvasScene, 'layout'>;
+
+/** `changedBitmap` is null if no pixel changed. It is reused, so the listener must copy what it keeps. */
+export type SceneListener = (content: SceneContent, changedBitmap: ChartBitmap | null) => void;
+
+interface SceneInputs
+  extends
+    BrushOptions,
+    Pick<CanvasScene, 'tool' | 'isStylusOnly' | 'selection' | 'pastePosition' | 'highlightedRegion'> {
+  readonly chart: Chart;
+  readonly isPreview: boolean;
+  readonly activePaletteIndex: number;
+}
+
+function getSceneInputs(runtime: Runtime): SceneInputs | null {
+  const state = runtime.editorStore.getState();
+  if (!state.chart) return null;
+  return {
+    chart: state.previewChart ?? state.chart,
+    isPreview: state.previewChart !== null,
+    tool: getEditableChart(runtime) ? state.toolMode : 'none',
+    isStylusOnly: runtime.settingsStore.getState().stylusOnlyPaint,
+    activePaletteIndex: state.activePaletteIndex,
+    isMirrorPaintEnabled: state.isMirrorPaintEnabled,
+    isColumnPaintEnabled: state.isColumnPaintEnabled,
+    selection: state.selection,
+    pastePosition: state.pastePosition,
+    highlightedRegion: state.highlightedRegion,
+  };
+}
+
+function createSceneContent(inputs: SceneInputs): SceneContent {
+  const { chart, tool, isStylusOnly, selection, pastePosition, highlightedRegion } = inputs;
+  // A previewed palette can be shorter than the one that activePaletteIndex refers to.
+  const paletteIndex = Math.min(inputs.activePaletteIndex, chart.palette.length - 1);
+  return {
+    grid: getChartGrid(chart),
+    tool,
+    isStylusOnly,
+    brush: {
+      isMirrorPaintEnabled: inputs.isMirrorPaintEnabled,
+      isColumnPaintEnabled: inputs.isColumnPaintEnabled,
+      colorSpans: getBrushColorSpans(chart, paletteIndex),
+    },
+    selection,
+    pastePosition,
+    highlightedRegion,
+    overriddenColumnIndices: Object.keys(chart.columnPalettes).map(Number),
+  };
+}
+
+function haveSamePixels(first: Chart, second: Chart): boolean {
+  return (
+    first.cells === second.cells &&
+    first.columnPalettes === second.columnPalettes &&
+    first.palette.every(({ hex }, paletteIndex) => hex === second.palette[paletteIndex]?.hex)
+  );
+}
+
+function refreshBitmap(
+  bitmap: ChartBitmap | null,
+  chart: Chart,
+  rowRanges: readonly IndexRange[] | null,
+): ChartBitmap {
+  if (bitmap?.width !== chart.width || bitmap.height !== chart.height) return createChartBitmap(chart);
+  for (const rowRange of rowRanges ?? [{ startIndex: 0, endIndex: chart.height }]) {
+    updateChartBitmap(bitmap, chart, rowRange);
+  }
+  return bitmap;
+}
+
+/** Calls `listener` at once, and then whenever something that the canvas shows or obeys changes. */
+export function watchCanvasScene(runtime: Runtime, listener: SceneListener): Unsubscribe {
+  let inputs: SceneInputs | null = null;
+  let bitmap: ChartBitmap | null = null;
+
+  function publishScene(): void {
+    const previousInputs = inputs;
+    inputs = getSceneInputs(runtime);
+    if (!inputs || shallow(inputs, previousInputs)) return;
+    if (previousInputs && haveSamePixels(previousInputs.chart, inputs.chart)) {
+      listener(createSceneContent(inputs), null);
+      return;
+    }
+    // changedRowRanges compares two committed charts, so it says nothing about a preview.
+    const isCommittedEdit = previousInputs?.isPreview === false && !inputs.isPreview;
+    const { changedRowRanges } = runtime.editorStore.getState();
+    bitmap = refreshBitmap(bitmap, inputs.chart, isCommittedEdit ? changedRowRanges : null);
+    listener(createSceneContent(inputs), bitmap);
+  }
+
+  publishScene();
+  const stores = [runtime.editorStore, runtime.libraryStore, runtime.settingsStore];
+  const unsubscribeFunctions = stores.map((store) => store.subscribe(publishScene));
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,84 @@
+import { Canvas, Picture } from '@shopify/react-native-skia';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { getLabelScale } from '@/domain/canvas/canvasLayout';
+import { getPaintedRegions, predictScene } from '@/domain/canvas/touch/pendingCommands';
+import { getViewport, type CanvasState } from '@/hooks/canvas/useCanvasState';
+import { useLabelFont } from '@/hooks/useLabelFont';
+import { usePicture } from '@/hooks/usePicture';
+import {
+  drawCellLayer,
+  drawOverlayLayer,
+  drawStrokeLayer,
+  type StrokeLayer,
+} from '@/rendering/chart/drawEditorLayers';
+import type { EditorView } from '@/rendering/chart/editorView';
+
+interface CanvasLayersProps {
+  state: CanvasState;
+}
+
+const LABEL_FONT_SIZE = 11;
+
+/** The stroke has its own picture, so that painting records neither the cells nor the lines again. */
+export const CanvasLayers = memo(function CanvasLayers({ state }: CanvasLayersProps): ReactElement {
+  const { colors } = useTheme();
+  const { scale: pixelRatio, fontScale } = useWindowDimensions();
+  const labelFont = useLabelFont(LABEL_FONT_SIZE * getLabelScale(fontScale));
+  // A derived value depends on every shared value that it captures, so none captures `state` itself.
+  const { publishedScene, pendingCommands, image, viewport, strokeRegions, nudgeOffset, nudgeProgress } =
+    state;
+
+  const scene = useDerivedValue(() => {
+    const currentScene = publishedScene.get();
+    return currentScene && predictScene(currentScene, pendingCommands.get());
+  });
+
+  const view = useDerivedValue((): EditorView | null => {
+    const currentScene = scene.get();
+    const currentImage = image.get();
+    if (!currentScene || !currentImage) return null;
+    const { x, y, cellSize } = getViewport(viewport);
+    const nudgeScale = (1 - nudgeProgress.get()) * cellSize;
+    return {
+      scene: currentScene,
+      image: currentImage,
+      grid: currentScene.grid,
+      bounds: currentScene.layout.cellArea,
+      viewport: { x, y, cellSize },
+      selectionViewport: {
+        x: x + nudgeOffset.get().x * nudgeScale,
+        y: y + nudgeOffset.get().y * nudgeScale,
+        cellSize,
+      },
+      pixelRatio,
+      colors,
+      labelFont,
+    };
+  });
+
+  const strokeLayer = useDerivedValue((): StrokeLayer | null => {
+    const currentView = view.get();
+    const regions = [...getPaintedRegions(pendingCommands.get()), ...(strokeRegions.get() ?? [])];
+    return currentView && regions.length > 0 ? { view: currentView, regions } : null;
+  });
+
+  const cellPicture = usePicture(view, drawCellLayer);
+  const strokePicture = usePicture(strokeLayer, drawStrokeLayer);
+  const overlayPicture = usePicture(view, drawOverlayLayer);
+
+  return (
+    <Canvas colorSpace="srgb" style={styles.canvas}>
+      <Picture picture={cellPicture} />
+      <Picture picture={strokePicture} />
+      <Picture picture={overlayPicture} />
+    </Canvas>
+  );
+});
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1 },
+});

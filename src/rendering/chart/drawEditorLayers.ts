@@ -1,0 +1,72 @@
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
+
+import { getChartRect, getRegionRect } from '@/domain/canvas/chartGrid';
+import { inflateRect } from '@/domain/canvas/geometry';
+import type { Selection } from '@/domain/chart/selection';
+
+import { drawCells, drawGridLines, drawGuidelines } from './drawChart';
+import { drawHeader } from './drawHeaders';
+import { drawMovingCells, drawRegionOutlines, drawSelectionHandles } from './drawSelection';
+import type { EditorView } from './editorView';
+import { createAliasedPaint, createStrokePaint } from './paints';
+
+export interface StrokeLayer {
+  readonly view: EditorView;
+  /** The painted cells that the image does not show yet. */
+  readonly regions: readonly Selection[];
+}
+
+/** Separates the chart from a background of its own color. */
+function drawChartBorder(canvas: SkCanvas, { grid, viewport, bounds, colors }: EditorView): void {
+  'worklet';
+  const paint = createStrokePaint(colors.outline, 1);
+  canvas.save();
+  canvas.clipRect(inflateRect(bounds, 1), ClipOp.Intersect, false);
+  canvas.drawRect(inflateRect(getChartRect(grid, viewport), 0.5), paint);
+  canvas.restore();
+  paint.dispose();
+}
+
+export function drawCellLayer(canvas: SkCanvas, view: EditorView): void {
+  'worklet';
+  drawChartBorder(canvas, view);
+  canvas.save();
+  canvas.clipRect(view.bounds, ClipOp.Intersect, false);
+  drawCells(canvas, view.image, view);
+  drawMovingCells(canvas, view);
+  canvas.restore();
+}
+
+export function drawStrokeLayer(canvas: SkCanvas, { view, regions }: StrokeLayer): void {
+  'worklet';
+  canvas.save();
+  canvas.clipRect(view.bounds, ClipOp.Intersect, false);
+  for (const span of view.scene.brush.colorSpans) {
+    const paint = createAliasedPaint(span.hex);
+    for (const region of regions) {
+      const columnIndex = Math.max(region.columnIndex, span.startIndex);
+      const columnCount = Math.min(region.columnIndex + region.columnCount, span.endIndex) - columnIndex;
+      if (columnCount <= 0) continue;
+      canvas.drawRect(
+        getRegionRect(view.grid, view.viewport, { ...region, columnIndex, columnCount }),
+        paint,
+      );
+    }
+    paint.dispose();
+  }
+  canvas.restore();
+}
+
+/** Draws everything that lies above the stroke in progress. */
+export function drawOverlayLayer(canvas: SkCanvas, view: EditorView): void {
+  'worklet';
+  canvas.save();
+  canvas.clipRect(view.bounds, ClipOp.Intersect, false);
+  drawGridLines(canvas, view);
+  drawGuidelines(canvas, view);
+  canvas.restore();
+  drawHeader(canvas, view, 'row');
+  drawHeader(canvas, view, 'column');
+  drawRegionOutlines(canvas, view);
+  drawSelectionHandles(canvas, view);
+}

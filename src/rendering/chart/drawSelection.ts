@@ -1,0 +1,111 @@
+import { BlurStyle, ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
+
+import { getFloatingRegion, splitRegion } from '@/domain/canvas/canvasScene';
+import { getChartRect, getRegionRect } from '@/domain/canvas/chartGrid';
+import { inflateRect, type Rect } from '@/domain/canvas/geometry';
+import { getSelectionHandles } from '@/domain/canvas/selectionHandles';
+import type { ThemeColors } from '@/theme/colors';
+
+import { drawCellRegion } from './drawChart';
+import type { EditorView } from './editorView';
+import { createFillPaint, createStrokePaint } from './paints';
+
+const OUTLINE_WIDTH = 2.5;
+const INNER_LINE_WIDTH = 1.5;
+const DASH_LENGTH = 5;
+const HANDLE_RADIUS = 6.5;
+const HANDLE_RING_WIDTH = 2.5;
+const SHADOW_COLOR = 'rgba(0, 0, 0, 0.65)';
+const SHADOW_BLUR_SIGMA = 7;
+const SHADOW_OFFSET = 3;
+
+function drawShadow(canvas: SkCanvas, rect: Rect): void {
+  'worklet';
+  const blurFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_BLUR_SIGMA, true);
+  const paint = createFillPaint(SHADOW_COLOR);
+  paint.setMaskFilter(blurFilter);
+  canvas.drawRect({ ...rect, y: rect.y + SHADOW_OFFSET }, paint);
+  paint.dispose();
+  blurFilter.dispose();
+}
+
+/** Draws the selected cells where a duplicate floats, or where a nudge animation has brought them. */
+export function drawMovingCells(canvas: SkCanvas, view: EditorView): void {
+  'worklet';
+  const { grid, viewport, selectionViewport } = view;
+  const { selection, pastePosition } = view.scene;
+  const isNudging = selectionViewport.x !== viewport.x || selectionViewport.y !== viewport.y;
+  if (!selection || (!pastePosition && !isNudging)) return;
+
+  const floatingRegion = getFloatingRegion(view.scene);
+  canvas.save();
+  canvas.clipRect(getChartRect(grid, viewport), ClipOp.Intersect, false);
+  if (floatingRegion)
+    drawShadow(canvas, inflateRect(getRegionRect(grid, viewport, floatingRegion), OUTLINE_WIDTH));
+  let drawnRowCount = 0;
+  for (const part of splitRegion(grid, selection)) {
+    const target = pastePosition
+      ? { ...pastePosition, rowIndex: pastePosition.rowIndex + drawnRowCount }
+      : part;
+    drawCellRegion(canvas, view.image, { ...view, viewport: selectionViewport }, part, target);
+    drawnRowCount += part.rowCount;
+  }
+  canvas.restore();
+}
+
+/** Two contrasting lines, so that the outline shows on any cell color without tinting the cells. */
+function drawOutline(canvas: SkCanvas, rect: Rect, colors: ThemeColors): void {
+  'worklet';
+  const innerPaint = createStrokePaint(colors.onAccent, 2 * INNER_LINE_WIDTH);
+  const outerPaint = createStrokePaint(colors.accent, OUTLINE_WIDTH);
+  canvas.drawRect(rect, innerPaint);
+  canvas.drawRect(inflateRect(rect, OUTLINE_WIDTH / 2), outerPaint);
+  innerPaint.dispose();
+  outerPaint.dispose();
+}
+
+function drawDashedOutline(canvas: SkCanvas, rect: Rect, colors: ThemeColors): void {
+  'worklet';
+  const dashEffect = Skia.PathEffect.MakeDash([DASH_LENGTH, DASH_LENGTH], 0);
+  const gapPaint = createStrokePaint(colors.onAccent, OUTLINE_WIDTH);
+  const dashPaint = createStrokePaint(colors.accent, OUTLINE_WIDTH);
+  dashPaint.setPathEffect(dashEffect);
+  canvas.drawRect(rect, gapPaint);
+  canvas.drawRect(rect, dashPaint);
+  gapPaint.dispose();
+  dashPaint.dispose();
+  dashEffect.dispose();
+}
+
+/** The selection is dashed while a floating duplicate or a highlighted region is the active one. */
+export function drawRegionOutlines(canvas: SkCanvas, view: EditorView): void {
+  'worklet';
+  const { scene, grid, viewport, colors } = view;
+  const floatingRegion = getFloatingRegion(scene);
+  const activeParts = scene.highlightedRegion ? splitRegion(grid, scene.highlightedRegion) : [];
+  if (floatingRegion) activeParts.push(floatingRegion);
+  const drawSelectionOutline = activeParts.length > 0 ? drawDashedOutline : drawOutline;
+
+  canvas.save();
+  canvas.clipRect(inflateRect(view.bounds, OUTLINE_WIDTH), ClipOp.Intersect, false);
+  for (const part of scene.selection ? splitRegion(grid, scene.selection) : []) {
+    drawSelectionOutline(canvas, getRegionRect(grid, view.selectionViewport, part), colors);
+  }
+  for (const part of activeParts) drawOutline(canvas, getRegionRect(grid, viewport, part), colors);
+  canvas.restore();
+}
+
+export function drawSelectionHandles(
+  canvas: SkCanvas,
+  { scene, selectionViewport, colors }: EditorView,
+): void {
+  'worklet';
+  for (const { x, y } of getSelectionHandles(scene, selectionViewport)) {
+    const ringPaint = createFillPaint(colors.onAccent);
+    const fillPaint = createFillPaint(colors.accent);
+    canvas.drawCircle(x, y, HANDLE_RADIUS + HANDLE_RING_WIDTH, ringPaint);
+    canvas.drawCircle(x, y, HANDLE_RADIUS, fillPaint);
+    ringPaint.dispose();
+    fillPaint.dispose();
+  }
+}
