@@ -12,17 +12,19 @@ export type ChartLoadState = { status: 'loading' } | { status: 'failed' } | { st
 const LOADING_STATE: ChartLoadState = { status: 'loading' };
 const FAILED_STATE: ChartLoadState = { status: 'failed' };
 
-/** Loads a chart's contents, and again after each save. The previous contents stay until the next arrive. */
-export function useChart(chartId: string): ChartLoadState {
+/**
+ * Loads a chart's contents, and again after each save. The previous contents stay until the next arrive.
+ * A null `chartId` stays `loading`.
+ */
+export function useChart(chartId: string | null): ChartLoadState {
   const runtime = useRuntime();
-  const revision = useStore(
-    runtime.libraryStore,
-    ({ library }) => findChartSummary(library, chartId)?.revision,
+  const revision = useStore(runtime.libraryStore, ({ library }) =>
+    chartId === null ? undefined : findChartSummary(library, chartId)?.revision,
   );
   const [result, setResult] = useState<{ chartId: string; state: ChartLoadState }>();
 
   useEffect(() => {
-    if (revision === undefined) return;
+    if (chartId === null || revision === undefined) return;
     let isCurrent = true;
     loadChart(runtime, chartId).then(
       (chart) => {
@@ -39,6 +41,6 @@ export function useChart(chartId: string): ChartLoadState {
     };
   }, [runtime, chartId, revision]);
 
-  if (revision === undefined) return FAILED_STATE;
+  if (chartId !== null && revision === undefined) return FAILED_STATE;
   return result?.chartId === chartId ? result.state : LOADING_STATE;
 }

@@ -1,3 +1,4 @@
+import { CHART_FILE_SUFFIX } from '@/domain/formats/chartFile';
 import {
   parseStoredChartFile,
   serializeStoredChartFile,
@@ -12,7 +13,7 @@ import {
   writeDurableFile,
   type ReadResult,
 } from './durableFile';
-import { CHART_DIRECTORY, CHART_FILE_SUFFIX, getChartPath } from './storagePaths';
+import { CHART_DIRECTORY, getChartPath } from './storagePaths';
 
 const MAX_CACHED_CHART_COUNT = 4;
 

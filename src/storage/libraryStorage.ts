@@ -2,13 +2,14 @@ import type { Chart } from '@/domain/chart/chart';
 import { serializeIndexFile, serializeTrackingFile } from '@/domain/formats/libraryFiles';
 import type { StoredChart } from '@/domain/formats/storedChartFile';
 import { findChartSummary, type ChartSummary, type Library } from '@/domain/library/library';
+import type { LibrarySnapshot } from '@/domain/library/librarySnapshot';
 import type { TrackStates } from '@/domain/tracking/trackState';
 import type { FileStore } from '@/services/fileStore';
 import type { Services } from '@/services/services';
 
 import { ChartRepository } from './chartRepository';
 import { writeDurableFile, type ReadResult } from './durableFile';
-import { readStoredLibrary, type LibrarySnapshot, type StoredLibrary } from './readStoredLibrary';
+import { readStoredLibrary, type StoredLibrary } from './readStoredLibrary';
 import { INDEX_PATH, TRACKING_PATH } from './storagePaths';
 
 interface UnsavedChart {

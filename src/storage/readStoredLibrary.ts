@@ -1,21 +1,16 @@
 import { summarizeChart } from '@/domain/chart/summarizeChart';
 import { parseIndexFile, parseTrackingFile } from '@/domain/formats/libraryFiles';
 import { getLeadingSortIndex, upsertItems, type ChartSummary, type Library } from '@/domain/library/library';
+import { createSnapshot, type LibrarySnapshot } from '@/domain/library/librarySnapshot';
 import { rebuildProjects } from '@/domain/recovery/rebuildProjects';
 import type { RecoveryNotice } from '@/domain/recovery/recoveryNotice';
 import { repairLibrary } from '@/domain/recovery/repairLibrary';
 import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
-import { getTrackKey, type TrackStates } from '@/domain/tracking/trackState';
 import type { FileStore } from '@/services/fileStore';
 
 import type { ChartRepository } from './chartRepository';
 import { readDurableFile } from './durableFile';
 import { INDEX_PATH, TRACKING_PATH } from './storagePaths';
-
-export interface LibrarySnapshot {
-  readonly library: Library;
-  readonly trackStates: TrackStates;
-}
 
 export interface StoredLibrary {
   /** What the index and tracking files hold. */
@@ -58,10 +53,7 @@ export async function readStoredLibrary(
 
   const items = index.contents?.items ?? [];
   const trackStates = tracking.contents ?? [];
-  const savedSnapshot: LibrarySnapshot = {
-    library: new Map(items.map((item) => [item.id, item])),
-    trackStates: new Map(trackStates.map((trackState) => [getTrackKey(trackState), trackState])),
-  };
+  const savedSnapshot = createSnapshot(items, trackStates);
 
   // A rolled-back index can list the charts of an import that has completed since.
   const pendingDeletionIds = new Set(index.status === 'valid' ? index.contents.pendingDeletionIds : []);
@@ -74,7 +66,9 @@ export async function readStoredLibrary(
 
   let { library } = savedSnapshot;
   if (adoptedCharts.length > 0) library = upsertItems(library, adoptedCharts);
-  if (isIndexLost) library = upsertItems(library, rebuildProjects(library, trackStates));
+  if (isIndexLost || index.status === 'rolledBack') {
+    library = upsertItems(library, rebuildProjects(library, trackStates));
+  }
   library = repairLibrary(library);
 
   const notices: RecoveryNotice[] = [];

@@ -5,6 +5,7 @@ import type { ExternalFile } from '@/services/services';
 /** Files that were picked or opened together. */
 export interface ImportRequest {
   readonly id: string;
+  /** Empty if the files could not be opened. */
   readonly files: readonly ExternalFile[];
 }
 

@@ -1,12 +1,9 @@
 import type { Runtime } from '@/actions/runtime';
 import type { Chart, ChartOptions } from '@/domain/chart/chart';
 import { summarizeChart } from '@/domain/chart/summarizeChart';
-import {
-  findChartSummary,
-  getLeadingSortIndex,
-  upsertItems,
-  type ChartSummary,
-} from '@/domain/library/library';
+import type { NamedChart } from '@/domain/formats/chartJson';
+import { getLeadingSortIndex, upsertItems, type ChartSummary } from '@/domain/library/library';
+import { getChartSummary } from '@/domain/library/librarySnapshot';
 import { nameSchema, truncateName } from '@/domain/library/names';
 import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
 
@@ -19,10 +16,8 @@ export class DamagedChartError extends Error {
   }
 }
 
-function getChartSummary({ libraryStore }: Runtime, chartId: string): ChartSummary {
-  const summary = findChartSummary(libraryStore.getState().library, chartId);
-  if (!summary) throw new RangeError(`chartId "${chartId}" is not in the library`);
-  return summary;
+function getCurrentSummary({ libraryStore }: Runtime, chartId: string): ChartSummary {
+  return getChartSummary(libraryStore.getState().library, chartId);
 }
 
 function setChartSummary({ libraryStore }: Runtime, summary: ChartSummary): void {
@@ -54,12 +49,12 @@ function clampPositions(runtime: Runtime, { id, name }: ChartSummary): void {
  * damaged and rejects with a `DamagedChartError`. An I/O error rejects without marking it.
  */
 export async function loadChart(runtime: Runtime, chartId: string): Promise<Chart> {
-  const expectedRevision = getChartSummary(runtime, chartId).revision;
+  const expectedRevision = getCurrentSummary(runtime, chartId).revision;
   const unsavedChart = runtime.libraryStorage.findUnsavedChart(chartId);
   if (unsavedChart) return unsavedChart;
 
   const { status, contents } = await runtime.libraryStorage.readChart(chartId);
-  const summary = getChartSummary(runtime, chartId);
+  const summary = getCurrentSummary(runtime, chartId);
   const wasSavedDuringRead = summary.revision !== expectedRevision;
   if (wasSavedDuringRead) return loadChart(runtime, chartId);
   if (!contents) {
@@ -79,41 +74,47 @@ export async function loadChart(runtime: Runtime, chartId: string): Promise<Char
   return chart;
 }
 
-/** Adds an unlocked chart at the start of the folder's manual order. */
-export function addChart(
-  runtime: Runtime,
-  { name, folderId, chart }: { name: string; folderId: string | null; chart: Chart },
-): ChartSummary {
+/** Returns the summary of a new, unlocked chart in the library root, without adding it. */
+export function createChartSummary({ services }: Runtime, { name, chart }: NamedChart): ChartSummary {
   const timestamp = new Date().toISOString();
-  const summary: ChartSummary = {
+  return {
     kind: 'chart',
-    id: runtime.services.generateId(),
+    id: services.generateId(),
     name: nameSchema.parse(truncateName(name)),
-    folderId,
-    sortIndex: getLeadingSortIndex(runtime.libraryStore.getState().library, folderId),
+    folderId: null,
+    sortIndex: 0,
     locked: false,
     revision: 1,
     createdAt: timestamp,
     updatedAt: timestamp,
     ...summarizeChart(chart),
   };
+}
+
+/** Adds an unlocked chart at the start of the folder's manual order. */
+export function addChart(
+  runtime: Runtime,
+  { name, folderId, chart }: NamedChart & { folderId: string | null },
+): ChartSummary {
+  const sortIndex = getLeadingSortIndex(runtime.libraryStore.getState().library, folderId);
+  const summary = { ...createChartSummary(runtime, { name, chart }), folderId, sortIndex };
   runtime.libraryStorage.setUnsavedChart(summary, chart);
   setChartSummary(runtime, summary);
   return summary;
 }
 
 export function saveChart(runtime: Runtime, chartId: string, chart: Chart): void {
-  const summary = getChartSummary(runtime, chartId);
+  const summary = getCurrentSummary(runtime, chartId);
   saveNextRevision(runtime, { ...summary, updatedAt: new Date().toISOString() }, chart);
 }
 
 export function renameChart(runtime: Runtime, chartId: string, name: string): void {
-  const summary = getChartSummary(runtime, chartId);
+  const summary = getCurrentSummary(runtime, chartId);
   setChartSummary(runtime, { ...summary, name: nameSchema.parse(name), updatedAt: new Date().toISOString() });
 }
 
 export function setChartLocked(runtime: Runtime, chartId: string, locked: boolean): void {
-  setChartSummary(runtime, { ...getChartSummary(runtime, chartId), locked });
+  setChartSummary(runtime, { ...getCurrentSummary(runtime, chartId), locked });
 }
 
 /** Options are not edits: they apply to a locked chart too, and keep `updatedAt`. */
@@ -128,9 +129,9 @@ export async function updateChartOptions(
   const chart = { ...latestChart, ...options };
   const editorState = runtime.editorStore.getState();
   if (editorState.chartId === chartId && editorState.chart) {
-    runtime.editorStore.setState({ chart, changedRowRange: null });
+    runtime.editorStore.setState({ chart, changedRowRanges: null });
   }
-  saveNextRevision(runtime, getChartSummary(runtime, chartId), chart);
+  saveNextRevision(runtime, getCurrentSummary(runtime, chartId), chart);
 }
 
 /** Call it in the same tick that removes the charts' summaries; the next save deletes the files. */

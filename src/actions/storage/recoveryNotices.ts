@@ -5,8 +5,8 @@ export function addRecoveryNotice({ storageStore }: Runtime, notice: RecoveryNot
   storageStore.setState(({ recoveryNotices }) => ({ recoveryNotices: [...recoveryNotices, notice] }));
 }
 
-export function dismissRecoveryNotice({ storageStore }: Runtime, notice: RecoveryNotice): void {
+export function dismissRecoveryNotices({ storageStore }: Runtime, notices: readonly RecoveryNotice[]): void {
   storageStore.setState(({ recoveryNotices }) => ({
-    recoveryNotices: recoveryNotices.filter((otherNotice) => otherNotice !== notice),
+    recoveryNotices: recoveryNotices.filter((notice) => !notices.includes(notice)),
   }));
 }

@@ -18,11 +18,10 @@ import { getRowNumber } from '@/domain/chart/rowNumbers';
 import { truncateName } from '@/domain/library/names';
 import { warpPlanInputsSchema } from '@/domain/weaving/warpPlanInputs';
 
-import { FormatError } from './formatError';
+import { FormatError, truncateQuotedValue } from './formatError';
 
 const HEX_PATTERN = /^#?([0-9A-F]{6})$/i;
 const COLUMN_KEY_PATTERN = /^(0|[1-9]\d*)$/;
-const MAX_QUOTED_VALUE_LENGTH = 20;
 
 export interface NamedChart {
   readonly name: string;
@@ -59,7 +58,7 @@ function decodePalette({ palette }: ChartJson): PaletteColor[] {
   return sortedPalette.map(({ index, hex, yarnName }, paletteIndex) => {
     if (index !== paletteIndex) throw new FormatError({ type: 'invalidPaletteIndices' });
     const hexDigits = HEX_PATTERN.exec(hex)?.[1];
-    if (!hexDigits) throw new FormatError({ type: 'invalidHex', hex: hex.slice(0, MAX_QUOTED_VALUE_LENGTH) });
+    if (!hexDigits) throw new FormatError({ type: 'invalidHex', hex: truncateQuotedValue(hex) });
     const color = { hex: `#${hexDigits.toUpperCase()}` };
     return yarnName ? { ...color, yarnName: [...yarnName].slice(0, MAX_YARN_NAME_LENGTH).join('') } : color;
   });
@@ -70,8 +69,11 @@ function decodeColumnPalettes({ columnPalettes = {}, width, palette }: ChartJson
   for (const [columnKey, overrides] of Object.entries(columnPalettes)) {
     const columnIndex = Number(columnKey);
     if (!COLUMN_KEY_PATTERN.test(columnKey) || columnIndex >= width) {
-      const quotedKey = columnKey.slice(0, MAX_QUOTED_VALUE_LENGTH);
-      throw new FormatError({ type: 'overrideOutsideChart', columnKey: quotedKey, width });
+      throw new FormatError({
+        type: 'overrideOutsideChart',
+        columnKey: truncateQuotedValue(columnKey),
+        width,
+      });
     }
     if (overrides?.some((paletteIndex) => paletteIndex !== null && paletteIndex >= palette.length)) {
       throw new FormatError({ type: 'overrideOutsidePalette', columnNumber: columnIndex + 1 });

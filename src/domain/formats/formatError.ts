@@ -4,7 +4,8 @@ export type FormatProblem =
   | { type: 'empty' }
   | { type: 'invalidEncoding' }
   | { type: 'invalidJson' }
-  | { type: 'wrongFormat' }
+  | { type: 'unknownFileType' }
+  | { type: 'wrongFormat'; formatName: string }
   | { type: 'newerVersion'; version: number }
   | { type: 'invalidField'; fieldPath: string }
   | { type: 'invalidSize'; width: number; height: number }
@@ -20,6 +21,7 @@ export type FormatProblem =
   | { type: 'backupTooLarge' }
   | { type: 'manifestTooLarge' }
   | { type: 'tooManyEntries'; entryCount: number }
+  | { type: 'foldersTooDeep' }
   | { type: 'corruptZip' }
   | { type: 'encryptedZip' }
   | { type: 'unsupportedCompression' }
@@ -27,6 +29,13 @@ export type FormatProblem =
   | { type: 'invalidManifest' }
   | { type: 'missingEntry'; entryName: string }
   | { type: 'invalidEntry'; entryName: string };
+
+const MAX_QUOTED_VALUE_LENGTH = 20;
+
+/** Bounds a value from a file before a message quotes it. */
+export function truncateQuotedValue(value: string): string {
+  return value.slice(0, MAX_QUOTED_VALUE_LENGTH);
+}
 
 export class FormatError extends Error {
   readonly problem: FormatProblem;

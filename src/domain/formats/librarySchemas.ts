@@ -6,7 +6,7 @@ import type { TrackState } from '@/domain/tracking/trackState';
 
 // These schemas read files that users already have. A new key needs a default, and no rule may tighten.
 
-const timestampSchema = z.iso.datetime();
+export const timestampSchema = z.iso.datetime();
 
 const itemMetadataShape = {
   id: z.string(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { FormatError } from './formatError';
+import { FormatError, truncateQuotedValue } from './formatError';
 
 const headerSchema = z.object({ format: z.string(), version: z.unknown().optional() });
 
@@ -24,7 +24,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(trimmedText);
   } catch {
-    throw new FormatError({ type: trimmedText.startsWith('{') ? 'invalidJson' : 'wrongFormat' });
+    throw new FormatError({ type: trimmedText.includes('{') ? 'invalidJson' : 'unknownFileType' });
   }
 }
 
@@ -37,7 +37,10 @@ export function parseVersionedJson<Contents>(
   const json = parseJson(text);
 
   const header = headerSchema.safeParse(json).data;
-  if (header?.format !== expectedHeader.format) throw new FormatError({ type: 'wrongFormat' });
+  if (!header) throw new FormatError({ type: 'unknownFileType' });
+  if (header.format !== expectedHeader.format) {
+    throw new FormatError({ type: 'wrongFormat', formatName: truncateQuotedValue(header.format) });
+  }
   if (typeof header.version === 'number' && header.version > expectedHeader.version) {
     throw new FormatError({ type: 'newerVersion', version: header.version });
   }

@@ -2,14 +2,14 @@ import { findChartSummary, type Library, type Project } from '@/domain/library/l
 import type { TrackState } from '@/domain/tracking/trackState';
 
 /**
- * Recreates the projects that `trackStates` refer to, so that positions outlive a lost index.
+ * Recreates the missing projects that `trackStates` refer to, so that positions outlive a lost index.
  * Each takes the name of its first chart.
  */
 export function rebuildProjects(library: Library, trackStates: readonly TrackState[]): Project[] {
   const projects = new Map<string, Project>();
   for (const { projectId, chartId, updatedAt } of trackStates) {
     const summary = findChartSummary(library, chartId);
-    if (!summary) continue;
+    if (!summary || library.has(projectId)) continue;
     const project: Project = projects.get(projectId) ?? {
       kind: 'project',
       id: projectId,

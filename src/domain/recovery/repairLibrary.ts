@@ -6,6 +6,7 @@ import {
   type Library,
   type LibraryItem,
 } from '@/domain/library/library';
+import { placeItem } from '@/domain/library/placement';
 
 /** Returns one folder id of each parent cycle. */
 function findCycleFolderIds(library: Library): Set<string> {
@@ -28,10 +29,6 @@ function removeDanglingChartIds(library: Library, item: LibraryItem): LibraryIte
   return chartIds.length === item.chartIds.length ? item : { ...item, chartIds };
 }
 
-function moveToRoot(item: LibraryItem): LibraryItem {
-  return item.kind === 'folder' ? { ...item, parentId: null } : { ...item, folderId: null };
-}
-
 /**
  * Moves orphans and folder cycles to the root, and removes missing charts from projects.
  * Returns `library` itself if it is consistent.
@@ -42,7 +39,10 @@ export function repairLibrary(library: Library): Library {
   for (const item of library.values()) {
     const parentId = getParentId(item);
     const isDetached = cycleFolderIds.has(item.id) || (parentId !== null && !findFolder(library, parentId));
-    const repairedItem = removeDanglingChartIds(library, isDetached ? moveToRoot(item) : item);
+    const repairedItem = removeDanglingChartIds(
+      library,
+      isDetached ? placeItem(item, null, item.sortIndex) : item,
+    );
     if (repairedItem !== item) repairedItems.push(repairedItem);
   }
   return repairedItems.length === 0 ? library : upsertItems(library, repairedItems);

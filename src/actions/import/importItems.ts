@@ -1,0 +1,77 @@
+import type { Runtime } from '@/actions/runtime';
+import { flushSaves } from '@/actions/storage/flushSaves';
+import { mapWithProgress, type LongTaskOptions } from '@/actions/storage/longTask';
+import { summarizeChart } from '@/domain/chart/summarizeChart';
+import { placeImportedItems } from '@/domain/import/importedItems';
+import type { ChartSource, ImportPlan } from '@/domain/import/importPlan';
+import { upsertItems, type ChartSummary, type Library, type LibraryItem } from '@/domain/library/library';
+import { getChartSummary } from '@/domain/library/librarySnapshot';
+import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
+import { reportError } from '@/services/reportError';
+
+async function stageChart(
+  runtime: Runtime,
+  importedLibrary: Library,
+  source: ChartSource,
+): Promise<ChartSummary> {
+  const chart = await source.readChart();
+  const summary = {
+    ...getChartSummary(importedLibrary, source.chartId),
+    ...summarizeChart(chart),
+    revision: 1,
+  };
+  await runtime.libraryStorage.writeStagedChart(summary, chart);
+  return summary;
+}
+
+function commitImport(runtime: Runtime, plan: ImportPlan, folderId: string | null): LibraryItem[] {
+  const { library } = runtime.libraryStore.getState();
+  const placedItems = placeImportedItems(library, plan, folderId);
+  runtime.libraryStore.setState({
+    library: upsertItems(library, [...plan.library.values(), ...placedItems]),
+  });
+
+  const importedStates = repairTrackStates(plan.trackStates, plan.library);
+  if (importedStates.size > 0) {
+    runtime.trackerStore.setState(({ trackStates }) => ({
+      trackStates: new Map([...trackStates, ...importedStates]),
+    }));
+  }
+  return placedItems;
+}
+
+/**
+ * Adds all of `plan` to `folderId` and resolves to the added top-level items. If it fails or is aborted,
+ * it rejects and leaves the library as it was.
+ */
+export async function importItems(
+  runtime: Runtime,
+  plan: ImportPlan,
+  folderId: string | null,
+  options: LongTaskOptions = {},
+): Promise<LibraryItem[]> {
+  const { libraryStorage, importStore, services } = runtime;
+  const chartIds = plan.chartSources.map(({ chartId }) => chartId);
+  importStore.setState({ isImporting: true });
+  try {
+    await libraryStorage.beginImport(chartIds);
+    const summaries = await mapWithProgress(plan.chartSources, options, (source) =>
+      stageChart(runtime, plan.library, source),
+    );
+    const placedItems = commitImport(
+      runtime,
+      { ...plan, library: upsertItems(plan.library, summaries) },
+      folderId,
+    );
+    await flushSaves(runtime);
+    return placedItems;
+  } catch (error) {
+    // If the rollback fails too, the files stay pending deletion and the next launch removes them.
+    await libraryStorage
+      .rollBackImport(chartIds)
+      .catch((rollbackError: unknown) => reportError(services, rollbackError));
+    throw error;
+  } finally {
+    importStore.setState({ isImporting: false });
+  }
+}
