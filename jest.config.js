@@ -36,10 +36,13 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.tsx'],
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+    // Skia's environment replaces React Native's, which sets these export conditions.
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...pathAliases,
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],

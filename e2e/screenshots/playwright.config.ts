@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+
+import { baseConfig } from '../support/baseConfig';
+
+const devices = {
+  small: { viewport: { width: 360, height: 640 }, safeAreaInsets: { top: 24, bottom: 16 } },
+  phone: { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 } },
+  landscape: { viewport: { width: 844, height: 390 }, safeAreaInsets: { left: 47, right: 47, bottom: 21 } },
+  tablet: { viewport: { width: 1180, height: 820 }, safeAreaInsets: { top: 24, bottom: 20 } },
+};
+
+export default defineConfig({
+  ...baseConfig,
+  projects: Object.entries(devices).flatMap(([deviceName, device]) =>
+    (['light', 'dark'] as const).map((colorScheme) => ({
+      name: `${deviceName}-${colorScheme}`,
+      use: { ...device, colorScheme, deviceScaleFactor: deviceName === 'tablet' ? 1.5 : 2 },
+    })),
+  ),
+});

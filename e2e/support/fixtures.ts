@@ -1,0 +1,33 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+interface Options {
+  safeAreaInsets: { top?: number; right?: number; bottom?: number; left?: number };
+}
+
+/** Warnings that libraries print in a development bundle, and Chromium's software GPU notices. */
+const THIRD_PARTY_WARNING_PATTERN =
+  /props\.pointerEvents is deprecated|"shadow\*" style props|GL Driver Message|software WebGL|Reduced motion setting|could not find scrollable ref|keyboardShouldPersistTaps|keyboardDismissMode/;
+
+/** Playwright's `test`, with emulated safe-area insets. A console error or warning fails the test. */
+export const test = baseTest.extend<Options>({
+  safeAreaInsets: [{}, { option: true }],
+  page: async ({ page, safeAreaInsets }, runTest) => {
+    const consoleProblems: string[] = [];
+    page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const isProblem = ['error', 'warning'].includes(message.type());
+      if (isProblem && !THIRD_PARTY_WARNING_PATTERN.test(message.text()))
+        consoleProblems.push(message.text());
+    });
+    // Against a development server, Fast Refresh would otherwise reload the page during a test.
+    await page.routeWebSocket(/\/(hot|message)/, () => {});
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+
+    await runTest(page);
+
+    expect(consoleProblems).toEqual([]);
+  },
+});
+
+export { expect };
