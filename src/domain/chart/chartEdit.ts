@@ -19,14 +19,6 @@ export interface ChartEdit {
   readonly rowSplice?: RowSplice;
 }
 
-/** Returns the smallest range that contains all of `ranges`. */
-export function getEnclosingRange(ranges: readonly IndexRange[]): IndexRange {
-  return {
-    startIndex: Math.min(...ranges.map((range) => range.startIndex)),
-    endIndex: Math.max(...ranges.map((range) => range.endIndex)),
-  };
-}
-
 /** Returns the edit's changed rows as sorted, disjoint ranges. */
 export function getChangedRowRanges({ chart, changedRowRanges }: ChartEdit): IndexRange[] {
   if (!changedRowRanges) return [{ startIndex: 0, endIndex: chart.height }];

@@ -1,0 +1,82 @@
+import { captureScreenshot, getButton, launchApp, tapButton } from '../support/app';
+import { dragAcrossCells } from '../support/chartCanvas';
+import { test } from '../support/fixtures';
+
+const DIAMOND_PATH_SIZE = { width: 21, height: 48 };
+
+test('editor, menu and lock', async ({ page }) => {
+  await launchApp(page, 'examples');
+  await tapButton(page, 'River pebbles');
+  await captureScreenshot(page, 'editor');
+  await page.getByRole('switch', { name: 'Lock' }).tap();
+  await captureScreenshot(page, 'editor-locked');
+  await tapButton(page, 'Unlock');
+  await tapButton(page, 'Actions for River pebbles');
+  await captureScreenshot(page, 'editor-menu');
+  await page.getByRole('switch', { name: 'Mirror painting' }).tap();
+  await tapButton(page, 'Select all');
+  await page.getByRole('radio', { name: 'Paint' }).tap();
+  await captureScreenshot(page, 'editor-mirror-painting');
+});
+
+test('selection, nudge and duplicate', async ({ page }) => {
+  await launchApp(page, 'examples');
+  await tapButton(page, 'Diamond path');
+  await page.getByRole('radio', { name: 'Select' }).tap();
+  await dragAcrossCells(
+    page,
+    DIAMOND_PATH_SIZE,
+    { rowIndex: 1, columnIndex: 5 },
+    { rowIndex: 5, columnIndex: 15 },
+  );
+  await captureScreenshot(page, 'editor-selection');
+  await tapButton(page, 'Nudge up');
+  await captureScreenshot(page, 'editor-selection-at-edge');
+  await tapButton(page, 'Wrap at edges');
+  await tapButton(page, 'Nudge up');
+  await tapButton(page, 'More');
+  await captureScreenshot(page, 'editor-selection-wrapped');
+});
+
+test('clipped duplicate', async ({ page }) => {
+  await launchApp(page, 'examples');
+  await tapButton(page, 'Diamond path');
+  await page.getByRole('radio', { name: 'Select' }).tap();
+  await dragAcrossCells(
+    page,
+    DIAMOND_PATH_SIZE,
+    { rowIndex: 0, columnIndex: 5 },
+    { rowIndex: 1, columnIndex: 15 },
+  );
+  await tapButton(page, 'Duplicate motif');
+  await captureScreenshot(page, 'editor-duplicate');
+  await dragAcrossCells(
+    page,
+    DIAMOND_PATH_SIZE,
+    { rowIndex: 2, columnIndex: 6 },
+    { rowIndex: 3, columnIndex: 14 },
+  );
+  await captureScreenshot(page, 'editor-duplicate-clipped');
+  await tapButton(page, 'Paste');
+  await captureScreenshot(page, 'editor-duplicate-pasted');
+});
+
+test('new chart with its hints', async ({ page }) => {
+  await launchApp(page);
+  await tapButton(page, 'New chart');
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('Wedding belt from Setesdal, recharted with wide borders');
+  await tapButton(page, 'Create chart');
+  await getButton(page, 'Weave').waitFor();
+  await captureScreenshot(page, 'editor-hint-pan');
+  await tapButton(page, 'Dismiss tip');
+  await captureScreenshot(page, 'editor-hint-headers');
+});
+
+test('damaged chart', async ({ page }) => {
+  await launchApp(page, 'corrupt-files');
+  await tapButton(page, 'River pebbles');
+  await getButton(page, 'Try again').waitFor();
+  await captureScreenshot(page, 'editor-failed');
+});
