@@ -48,7 +48,7 @@ export type ColorDraftAction =
   | { type: 'setChannel'; channel: HsbChannel; value: number }
   | { type: 'setYarnName'; yarnName: string }
   | { type: 'addColor' }
-  | { type: 'removeColor'; replacementIndex: number }
+  | { type: 'removeColor'; replacementIndex: number | null }
   | { type: 'resetColumns' };
 
 /** If the columns of the range display different entries, the first column decides. */
@@ -126,7 +126,8 @@ export function reduceColorDraft(draft: ColorDraft, action: ColorDraftAction): C
     }
     case 'removeColor': {
       const chart = removeColor(draft.baseChart, target.paletteIndex, action.replacementIndex);
-      const paletteIndex = getIndexAfterRemoval(action.replacementIndex, target.paletteIndex);
+      const selectedIndex = action.replacementIndex ?? Math.max(target.paletteIndex - 1, 0);
+      const paletteIndex = getIndexAfterRemoval(selectedIndex, target.paletteIndex);
       return createColorDraft(chart, { ...target, paletteIndex });
     }
     case 'resetColumns': {

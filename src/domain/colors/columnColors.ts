@@ -1,8 +1,9 @@
 import type { Chart, IndexRange } from '@/domain/chart/chart';
 import { resolvePaletteIndex } from '@/domain/chart/displayedColors';
+import { sliceColumns } from '@/domain/lines/spliceLines';
 
 import { addColor, isColorInUse, setColorHex } from './paletteEdits';
-import { hasOverrides } from './remapPalette';
+import { hasOverrides } from './remapPalettes';
 
 /** A `displayedIndex` equal to `paletteIndex` removes the override. */
 function setOverrides(
@@ -28,6 +29,10 @@ export function getOverriddenColumns(chart: Chart, { startIndex, endIndex }: Ind
   return Object.keys(chart.columnPalettes)
     .map(Number)
     .filter((columnIndex) => columnIndex >= startIndex && columnIndex < endIndex);
+}
+
+export function isColorInColumns(chart: Chart, columnRange: IndexRange, paletteIndex: number): boolean {
+  return sliceColumns(chart, columnRange).cells.includes(paletteIndex);
 }
 
 /** Returns a palette index that only the overrides of `paletteIndex` in `columnRange` use. */

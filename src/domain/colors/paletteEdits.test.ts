@@ -74,11 +74,17 @@ describe('removeColor', () => {
     expect(removeColor(chart, 1, 0).columnPalettes).toEqual({ 0: [null, 2, null] });
   });
 
+  test('removes the overrides of an unused color with it', () => {
+    const chart = createChartFromRows(['A'], { columnPalettes: { 0: [null, 3] } });
+
+    expect(removeColor(chart, 1, null).columnPalettes).toEqual({});
+  });
+
   test('refuses the only color', () => {
     expect(() => removeColor(namedChart, 0, 0)).toThrow(PaletteSizeError);
   });
 
-  test.each([1, 4])('refuses replacementIndex %d, which would not remain', (replacementIndex) => {
+  test.each([1, 4, null])('refuses replacementIndex %s for a color in use', (replacementIndex) => {
     expect(() => removeColor(createChartFromRows(['AB']), 1, replacementIndex)).toThrow('replacementIndex');
   });
 

@@ -1,7 +1,7 @@
 import { MAX_PALETTE_SIZE, type Chart, type PaletteColor } from '@/domain/chart/chart';
 
 import { convertHsbToHex } from './hsb';
-import { remapPalette } from './remapPalette';
+import { remapPalettes } from './remapPalettes';
 
 const FIRST_SUGGESTED_HUE = 150;
 // Close to the golden angle, so successive hues are far apart, and coprime with 360, so none repeats.
@@ -65,16 +65,23 @@ export function getIndexAfterRemoval(paletteIndex: number, removedIndex: number)
 
 /**
  * Cells that displayed `removedIndex` display `replacementIndex`, and every other cell keeps its displayed
- * color. Both are indices into `chart.palette`. Throws `PaletteSizeError` for the only entry.
+ * color. Both index `chart.palette`; `replacementIndex` can be null if the color is not in use. Throws
+ * `PaletteSizeError` for the only entry.
  */
-export function removeColor(chart: Chart, removedIndex: number, replacementIndex: number): Chart {
+export function removeColor(chart: Chart, removedIndex: number, replacementIndex: number | null): Chart {
   assertPaletteSize(chart.palette.length - 1);
-  if (replacementIndex === removedIndex || !(replacementIndex in chart.palette)) {
-    throw new RangeError(`replacementIndex ${replacementIndex} is not a remaining palette index`);
+  const isValidReplacement =
+    replacementIndex === null
+      ? !isColorInUse(chart, removedIndex)
+      : replacementIndex !== removedIndex && replacementIndex in chart.palette;
+  if (!isValidReplacement) {
+    throw new RangeError(`replacementIndex ${replacementIndex} cannot replace removedIndex ${removedIndex}`);
   }
+
   const palette = chart.palette.filter((_, index) => index !== removedIndex);
-  const indexMap = chart.palette.map((_, index) =>
-    getIndexAfterRemoval(index === removedIndex ? replacementIndex : index, removedIndex),
-  );
-  return remapPalette(chart, palette, indexMap);
+  const indexMap = chart.palette.map((_, index) => {
+    const keptIndex = index === removedIndex ? replacementIndex : index;
+    return keptIndex === null ? null : getIndexAfterRemoval(keptIndex, removedIndex);
+  });
+  return remapPalettes([{ chart, indexMap }], palette)[0];
 }

@@ -1,6 +1,7 @@
 import { MAX_PALETTE_SIZE, type Chart, type PaletteColor } from '@/domain/chart/chart';
-import { getDisplayedPaletteIndices } from '@/domain/chart/displayedColors';
+import { resolvePaletteIndex } from '@/domain/chart/displayedColors';
 import { assertPaletteSize } from '@/domain/colors/paletteEdits';
+import { getStoredIndices } from '@/domain/colors/remapPalettes';
 
 /** Keeps the position of the first entry with each hex, and the first yarn name given to it. */
 function deduplicateByHex(colors: readonly PaletteColor[]): PaletteColor[] {
@@ -11,8 +12,12 @@ function deduplicateByHex(colors: readonly PaletteColor[]): PaletteColor[] {
   return [...colorByHex.values()];
 }
 
+/** Reads the cells once; `getDisplayedPaletteIndices` reads overridden columns twice. */
 function getDisplayedHexes(chart: Chart): string[] {
-  return getDisplayedPaletteIndices(chart).map((paletteIndex) => chart.palette[paletteIndex].hex);
+  const displayedIndices = Array.from({ length: chart.width }, (_, columnIndex) =>
+    getStoredIndices(chart, columnIndex).map((index) => resolvePaletteIndex(chart, columnIndex, index)),
+  );
+  return displayedIndices.flat().map((paletteIndex) => chart.palette[paletteIndex].hex);
 }
 
 /**

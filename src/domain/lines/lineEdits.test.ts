@@ -159,7 +159,7 @@ describe('flipLines', () => {
     const edit = flipLines(createChartFromRows(['ABCD', 'ABCD', 'ABCD']), 'row', createRange(1));
 
     expect(formatRows(edit.chart)).toEqual(['ABCD', 'DCBA', 'ABCD']);
-    expect(edit.changedRowRange).toEqual({ startIndex: 1, endIndex: 2 });
+    expect(edit.changedRowRanges).toEqual([{ startIndex: 1, endIndex: 2 }]);
   });
 
   test('reverses only the columns in the range, top to bottom', () => {

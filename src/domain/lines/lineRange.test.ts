@@ -1,6 +1,6 @@
 import { createChart, type Chart } from '@/domain/chart/chart';
 
-import { getDefaultLineRange, getLineIndexRange, getLineNumberRange } from './lineRange';
+import { getDefaultLineRange, getLineIndexRange, getLineNumberRange, parseLineRange } from './lineRange';
 
 const topDownChart = createChart({ width: 6, height: 10 }, 'pickup');
 const bottomUpChart: Chart = { ...topDownChart, rowDirection: 'bottomUp' };
@@ -27,4 +27,13 @@ test('getDefaultLineRange ends a wrapped selection at the bottom edge', () => {
   const selection = { rowIndex: 8, rowCount: 4, columnIndex: 0, columnCount: 6 };
 
   expect(getDefaultLineRange(topDownChart, 'row', selection)).toEqual({ startIndex: 8, endIndex: 10 });
+});
+
+test.each([
+  [0, 1],
+  [1, 11],
+  [3, 2],
+  [NaN, 2],
+])('parseLineRange rejects row numbers %d to %d', (firstNumber, lastNumber) => {
+  expect(parseLineRange(topDownChart, 'row', { firstNumber, lastNumber })).toBeNull();
 });

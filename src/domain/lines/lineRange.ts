@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Axis, Chart, ChartSize, IndexRange } from '@/domain/chart/chart';
 import { getRowIndex, getRowNumberRange, type NumberRange } from '@/domain/chart/rowNumbers';
 import { getSelectionRowRanges, type Selection } from '@/domain/chart/selection';
@@ -31,12 +33,25 @@ export function getLineNumberRange(chart: Chart, axis: Axis, range: IndexRange):
     : { firstNumber: range.startIndex + 1, lastNumber: range.endIndex };
 }
 
-/** The inverse of `getLineNumberRange`. It accepts the two numbers in either order. */
+/** The inverse of `getLineNumberRange`. */
 export function getLineIndexRange(chart: Chart, axis: Axis, numberRange: NumberRange): IndexRange {
   const indices = [numberRange.firstNumber, numberRange.lastNumber].map((lineNumber) =>
     axis === 'row' ? getRowIndex(chart, lineNumber) : lineNumber - 1,
   );
   return { startIndex: Math.min(...indices), endIndex: Math.max(...indices) + 1 };
+}
+
+export function createNumberRangeSchema(lineCount: number): z.ZodType<NumberRange, NumberRange> {
+  const lineNumberSchema = z.int().min(1).max(lineCount);
+  return z
+    .object({ firstNumber: lineNumberSchema, lastNumber: lineNumberSchema })
+    .refine(({ firstNumber, lastNumber }) => firstNumber <= lastNumber, { path: ['lastNumber'] });
+}
+
+/** Converts typed line numbers to indices. Returns null if they are out of order or outside the chart. */
+export function parseLineRange(chart: Chart, axis: Axis, numberRange: NumberRange): IndexRange | null {
+  const { success } = createNumberRangeSchema(getLineCount(chart, axis)).safeParse(numberRange);
+  return success ? getLineIndexRange(chart, axis, numberRange) : null;
 }
 
 /** Returns the selected lines, or line number 1. Rows that wrap past the bottom edge are excluded. */

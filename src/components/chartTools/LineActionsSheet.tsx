@@ -1,0 +1,124 @@
+import Copy from 'lucide-react-native/icons/copy';
+import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { applyLineOperation, type LineOperation } from '@/actions/chartTools/lineOperations';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/showToast';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useCloseSheet } from '@/contexts/SheetContext';
+import type { Axis, IndexRange } from '@/domain/chart/chart';
+import type { NumberRange } from '@/domain/chart/rowNumbers';
+import { createLineSelection } from '@/domain/chart/selection';
+import {
+  getDefaultLineRange,
+  getLineCount,
+  getLineNumberRange,
+  parseLineRange,
+} from '@/domain/lines/lineRange';
+import { useCanvasOverlay } from '@/hooks/useCanvasOverlay';
+import { useChartSnapshot } from '@/hooks/useChartSnapshot';
+
+import { InsertLinesForm } from './InsertLinesForm';
+import { LineRangeFields } from './LineRangeFields';
+import { RefusalBanner } from './RefusalBanner';
+import { catchRefusal, type Refusal } from './refusals';
+
+interface LineActionsSheetProps {
+  axis: Axis;
+  /** The initial target. Defaults to the selected lines, or line number 1. */
+  range?: IndexRange;
+}
+
+export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const closeSheet = useCloseSheet();
+  const { chart } = useChartSnapshot();
+  const [refusal, setRefusal] = useState<Refusal>();
+  const [numberRange, setNumberRange] = useState(() => {
+    const { selection } = runtime.editorStore.getState();
+    return getLineNumberRange(chart, axis, range ?? getDefaultLineRange(chart, axis, selection));
+  });
+
+  const targetRange = useMemo(() => parseLineRange(chart, axis, numberRange), [chart, axis, numberRange]);
+  const targetRegion = useMemo(
+    () => targetRange && createLineSelection(chart, axis, targetRange),
+    [chart, axis, targetRange],
+  );
+  const targetCount = numberRange.lastNumber - numberRange.firstNumber + 1;
+  useCanvasOverlay('highlightedRegion', targetRegion);
+
+  function handleRangeChange(nextRange: NumberRange): void {
+    setNumberRange(nextRange);
+    setRefusal(undefined);
+  }
+
+  function runOperation(operation: LineOperation): void {
+    if (!targetRange) return;
+    const outcome = catchRefusal(t, () => applyLineOperation(runtime, axis, targetRange, operation));
+    if (outcome.refusal) {
+      runtime.services.haptics.playWarning();
+      setRefusal(outcome.refusal);
+      return;
+    }
+
+    closeSheet();
+    const count = operation.type === 'insert' ? operation.count : targetCount;
+    if (outcome.value) {
+      showToast({ title: t(`chartTools.${axis}.${operation.type}Done`, { count }) });
+    } else if (operation.type === 'flip') {
+      showToast({ title: t(`chartTools.${axis}.symmetric`, { count }), tone: 'accent' });
+    }
+  }
+
+  return (
+    <Sheet
+      layout="menu"
+      title={
+        targetRange
+          ? t(`chartTools.${axis}.target`, { ...numberRange, count: targetCount })
+          : t(`chartTools.${axis}.noTarget`)
+      }
+      footer={refusal && <RefusalBanner {...refusal} />}
+      isBackdropTransparent
+    >
+      <LineRangeFields
+        axis={axis}
+        lineCount={getLineCount(chart, axis)}
+        value={numberRange}
+        onChange={handleRangeChange}
+      />
+      <InsertLinesForm
+        axis={axis}
+        rowDirection={chart.rowDirection}
+        disabled={!targetRange}
+        onInsert={(side, count) => runOperation({ type: 'insert', side, count })}
+      />
+      <ListRow
+        icon={Copy}
+        label={t('chartTools.lines.duplicate')}
+        disabled={!targetRange}
+        onPress={() => runOperation({ type: 'duplicate' })}
+      />
+      <ListRow
+        icon={axis === 'row' ? FlipHorizontal2 : FlipVertical2}
+        label={t('chartTools.lines.flip')}
+        description={t(`chartTools.${axis}.flipDescription`)}
+        disabled={!targetRange}
+        onPress={() => runOperation({ type: 'flip' })}
+      />
+      <ListRow
+        icon={Trash}
+        label={t('common.delete')}
+        isDestructive
+        disabled={!targetRange}
+        onPress={() => runOperation({ type: 'delete' })}
+      />
+    </Sheet>
+  );
+}
