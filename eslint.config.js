@@ -102,7 +102,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['dev/index.ts'],
+    files: ['dev/index.ts', 'src/services/device/crashlyticsReporter.ts'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

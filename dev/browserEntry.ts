@@ -4,7 +4,9 @@ import { createElement } from 'react';
 import { App } from '@/App';
 
 import { createBrowserServices } from './browser/browserServices';
+import { installFontScaling } from './browser/fontScaling';
 import { installReactNativeShims } from './browser/reactNativeShims';
+import { suppressRetargetedClicks } from './browser/retargetedClicks';
 import { installScrollLock } from './browser/scrollLock';
 import { installSkiaDisposal } from './browser/skiaDisposal';
 import { applyScenario } from './scenarios/applyScenario';
@@ -13,7 +15,9 @@ import { applyScenario } from './scenarios/applyScenario';
 async function startBrowserPreview(): Promise<void> {
   installSkiaDisposal();
   installReactNativeShims();
+  installFontScaling();
   installScrollLock();
+  suppressRetargetedClicks();
 
   const scenarioName = new URLSearchParams(location.search).get('scenario');
   const services = await createBrowserServices({ isPersistent: scenarioName === null });

@@ -18,6 +18,12 @@ import type { Services } from '@/services/services';
 export function App({ services }: { services: Services }): ReactElement {
   const [runtime] = useState(() => createRuntime(services));
 
+  function handleRenderError(error: Error): void {
+    reportError(services, error);
+    // A sheet that threw would throw again on retry.
+    runtime.sheetStore.setState({ entries: [] });
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -26,7 +32,7 @@ export function App({ services }: { services: Services }): ReactElement {
             <ThemeProvider>
               <TypefaceProvider>
                 <StartupLoader>
-                  <ErrorBoundary onError={(error) => reportError(services, error)}>
+                  <ErrorBoundary onError={handleRenderError}>
                     <RootNavigator />
                   </ErrorBoundary>
                 </StartupLoader>

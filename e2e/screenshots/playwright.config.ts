@@ -9,12 +9,14 @@ const devices = {
   tablet: { viewport: { width: 1180, height: 820 }, safeAreaInsets: { top: 24, bottom: 20 } },
 };
 
+const themedProjects = Object.entries(devices).flatMap(([deviceName, device]) =>
+  (['light', 'dark'] as const).map((colorScheme) => ({
+    name: `${deviceName}-${colorScheme}`,
+    use: { ...device, colorScheme, deviceScaleFactor: deviceName === 'tablet' ? 1.5 : 2 },
+  })),
+);
+
 export default defineConfig({
   ...baseConfig,
-  projects: Object.entries(devices).flatMap(([deviceName, device]) =>
-    (['light', 'dark'] as const).map((colorScheme) => ({
-      name: `${deviceName}-${colorScheme}`,
-      use: { ...device, colorScheme, deviceScaleFactor: deviceName === 'tablet' ? 1.5 : 2 },
-    })),
-  ),
+  projects: [...themedProjects, { name: 'large-text', use: { ...devices.small, fontScale: 2 } }],
 });

@@ -53,14 +53,17 @@ export async function relaunchApp(page: Page): Promise<void> {
   await waitForLibrary(page);
 }
 
-/** Writes dist/screenshots/<project>/<name>.png once two consecutive captures are identical. */
+export function getScreenshotPath(name: string): string {
+  return path.join(REPOSITORY_ROOT, 'dist/screenshots', test.info().project.name, `${name}.png`);
+}
+
+/** Writes the screenshot once two consecutive captures are identical. */
 export async function captureScreenshot(page: Page, name: string): Promise<void> {
-  const outputPath = path.join(REPOSITORY_ROOT, 'dist/screenshots', test.info().project.name, `${name}.png`);
   await expect(page.getByTestId(/-loading$/).filter({ visible: true })).toHaveCount(0);
   let previousImage: Buffer = Buffer.alloc(0);
   for (let attemptIndex = 0; attemptIndex < 10; attemptIndex++) {
     await page.waitForTimeout(300);
-    const image = await page.screenshot({ path: outputPath, animations: 'disabled' });
+    const image = await page.screenshot({ path: getScreenshotPath(name), animations: 'disabled' });
     if (image.equals(previousImage)) return;
     previousImage = image;
   }

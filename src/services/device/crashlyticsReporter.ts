@@ -1,12 +1,19 @@
+import type * as CrashlyticsModule from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 
 import { sanitizeError } from '@/domain/sanitizeError';
 
 import type { CrashReporter } from '../services';
 
-async function loadCrashlytics(): Promise<CrashReporter> {
-  // The package throws on import in a build that does not link its native module.
-  const { getCrashlytics, log, recordError } = await import('@react-native-firebase/crashlytics');
+const DISABLED_REPORTER: CrashReporter = { record: () => {}, log: () => {} };
+
+function startCrashlytics(): CrashReporter {
+  // A top-level import would throw in a build that does not link the native module.
+  const {
+    getCrashlytics,
+    log,
+    recordError,
+  }: typeof CrashlyticsModule = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
 
   // getCrashlytics installs a global handler that sends error.message, which can contain a chart name.
@@ -19,13 +26,12 @@ async function loadCrashlytics(): Promise<CrashReporter> {
   };
 }
 
-/** In a build without the Firebase files, the returned reporter discards every call. */
+/** The reporter discards every call if the build has no Firebase files, or if Firebase fails to start. */
 export function createCrashlyticsReporter(): CrashReporter {
-  const isLinked = Constants.expoConfig?.extra?.hasCrashlytics === true;
-  const loadedReporter = isLinked ? loadCrashlytics().catch(() => null) : Promise.resolve(null);
-
-  return {
-    record: (error) => void loadedReporter.then((reporter) => reporter?.record(error)).catch(() => {}),
-    log: (message) => void loadedReporter.then((reporter) => reporter?.log(message)).catch(() => {}),
-  };
+  if (!Constants.expoConfig?.extra?.hasCrashlytics) return DISABLED_REPORTER;
+  try {
+    return startCrashlytics();
+  } catch {
+    return DISABLED_REPORTER;
+  }
 }
