@@ -5,7 +5,7 @@ import { createSnapshot, type LibrarySnapshot } from '@/domain/library/librarySn
 import { rebuildProjects } from '@/domain/recovery/rebuildProjects';
 import type { RecoveryNotice } from '@/domain/recovery/recoveryNotice';
 import { repairLibrary } from '@/domain/recovery/repairLibrary';
-import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
+import { removeOrphanedTrackStates } from '@/domain/recovery/repairTrackStates';
 import type { FileStore } from '@/services/fileStore';
 
 import type { ChartRepository } from './chartRepository';
@@ -83,7 +83,10 @@ export async function readStoredLibrary(
 
   return {
     savedSnapshot,
-    recoveredSnapshot: { library, trackStates: repairTrackStates(savedSnapshot.trackStates, library) },
+    recoveredSnapshot: {
+      library,
+      trackStates: removeOrphanedTrackStates(savedSnapshot.trackStates, library),
+    },
     pendingDeletionIds: [...pendingDeletionIds],
     missingChartIds: items
       .filter(({ kind, id }) => kind === 'chart' && !storedChartIds.has(id))

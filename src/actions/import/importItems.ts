@@ -6,7 +6,7 @@ import { placeImportedItems } from '@/domain/import/importedItems';
 import type { ChartSource, ImportPlan } from '@/domain/import/importPlan';
 import { upsertItems, type ChartSummary, type Library, type LibraryItem } from '@/domain/library/library';
 import { getChartSummary } from '@/domain/library/librarySnapshot';
-import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
+import { getClampedTrackStates, removeOrphanedTrackStates } from '@/domain/recovery/repairTrackStates';
 import { reportError } from '@/services/reportError';
 
 async function stageChart(
@@ -31,10 +31,14 @@ function commitImport(runtime: Runtime, plan: ImportPlan, folderId: string | nul
     library: upsertItems(library, [...plan.library.values(), ...placedItems]),
   });
 
-  const importedStates = repairTrackStates(plan.trackStates, plan.library);
+  const importedStates = removeOrphanedTrackStates(plan.trackStates, plan.library);
   if (importedStates.size > 0) {
     runtime.trackerStore.setState(({ trackStates }) => ({
-      trackStates: new Map([...trackStates, ...importedStates]),
+      trackStates: new Map([
+        ...trackStates,
+        ...importedStates,
+        ...getClampedTrackStates(importedStates, plan.library),
+      ]),
     }));
   }
   return placedItems;

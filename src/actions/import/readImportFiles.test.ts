@@ -205,6 +205,16 @@ describe('limits', () => {
     expect(readBytes.mock.calls).toEqual([[0, 2]]);
   });
 
+  test('a file of 1 GB is refused without being read', () =>
+    expectRefusal(
+      {
+        ...createChartFile('Fern'),
+        byteLength: 1024 * MEGABYTE,
+        readBytes: () => Promise.reject(new Error('I/O error')),
+      },
+      { type: 'fileTooLarge' },
+    ));
+
   // Unpacking either entry would give corruptZip, because its declared size is false.
   test.each<[number, FormatProblem]>([
     [8 * MEGABYTE + 1, { type: 'chartFileTooLarge' }],

@@ -5,6 +5,7 @@ import { readBackupArchive, readBackupChart, type BackupArchive } from '@/domain
 import type { NamedChart } from '@/domain/formats/chartJson';
 import { readChartEntry, readChartFile } from '@/domain/formats/chartReaders';
 import { FormatError } from '@/domain/formats/formatError';
+import { assertImportFileSize } from '@/domain/formats/limits';
 import { isZipFile, readZipDirectory, type ZipEntry } from '@/domain/formats/zipDirectory';
 import { replaceIds } from '@/domain/import/importedItems';
 import { EMPTY_IMPORT_PLAN, mergeImportPlans, type ImportPlan } from '@/domain/import/importPlan';
@@ -73,6 +74,7 @@ async function planZip(runtime: Runtime, file: ExternalFile, options: LongTaskOp
 }
 
 async function planFile(runtime: Runtime, file: ExternalFile, options: LongTaskOptions): Promise<ImportPlan> {
+  assertImportFileSize(file.byteLength);
   return (await isZipFile(file))
     ? planZip(runtime, file, options)
     : planChart(runtime, () => readChartFile(file));

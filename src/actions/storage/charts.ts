@@ -5,7 +5,7 @@ import type { NamedChart } from '@/domain/formats/chartJson';
 import { getLeadingSortIndex, upsertItems, type ChartSummary } from '@/domain/library/library';
 import { getChartSummary } from '@/domain/library/librarySnapshot';
 import { nameSchema, truncateName } from '@/domain/library/names';
-import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
+import { getClampedTrackStates } from '@/domain/recovery/repairTrackStates';
 
 import { addRecoveryNotice } from './recoveryNotices';
 
@@ -38,9 +38,10 @@ function markChartDamaged({ libraryStore }: Runtime, chartId: string): void {
 
 function clampPositions(runtime: Runtime, { id, name }: ChartSummary): void {
   const { trackStates } = runtime.trackerStore.getState();
-  if (![...trackStates.values()].some(({ chartId }) => chartId === id)) return;
-  const { library } = runtime.libraryStore.getState();
-  runtime.trackerStore.setState({ trackStates: repairTrackStates(trackStates, library) });
+  const chartStates = new Map([...trackStates].filter(([, { chartId }]) => chartId === id));
+  if (chartStates.size === 0) return;
+  const clampedStates = getClampedTrackStates(chartStates, runtime.libraryStore.getState().library);
+  runtime.trackerStore.setState({ trackStates: new Map([...trackStates, ...clampedStates]) });
   addRecoveryNotice(runtime, { type: 'positionsUnverified', name });
 }
 

@@ -1,3 +1,5 @@
+import { commitEdit } from '@/actions/editor/commitEdit';
+import { openChart } from '@/actions/editor/editorSession';
 import { createFolder } from '@/actions/library/createItems';
 import { deleteItems } from '@/actions/library/deleteItems';
 import { moveItems } from '@/actions/library/moveItems';
@@ -157,3 +159,38 @@ test.each(Object.entries(IMPORT_OPERATIONS))(
     }
   },
 );
+
+describe('an insertion of rows above a position, interrupted at every file operation', () => {
+  async function insertRows({ runtime, chartId }: Fixture): Promise<void> {
+    await openChart(runtime, chartId);
+    commitEdit(runtime, {
+      chart: createChartFromRows(['D', 'D', 'D', 'A', 'B', 'C']),
+      rowSplice: { startIndex: 0, deletedCount: 0, insertedCount: 3 },
+    });
+  }
+
+  test('never clamps the position to the previous height', async () => {
+    const { fileStates } = await recordOperation(insertRows);
+
+    const runtimes = await Promise.all(fileStates.map(launchWithFiles));
+
+    const rowIndices = runtimes.map(
+      ({ trackerStore }) => [...trackerStore.getState().trackStates.values()][0].currentRow,
+    );
+    expect(new Set(rowIndices)).toEqual(new Set([1, 4]));
+  });
+
+  test('gives the old library, the new one, or a request to check the position', async () => {
+    const { oldLibrary, newLibrary, fileStates } = await recordOperation(insertRows);
+
+    for (const files of fileStates) {
+      const runtime = await launchWithFiles(files);
+      const library = await dumpLibrary(runtime);
+      const [notice] = runtime.storageStore.getState().recoveryNotices;
+
+      expect([oldLibrary, newLibrary, { type: 'positionsUnverified', name: 'Hearts' }]).toContainEqual(
+        notice ?? library,
+      );
+    }
+  });
+});

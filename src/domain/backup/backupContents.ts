@@ -6,7 +6,7 @@ import { getParentId, type Library } from '@/domain/library/library';
 import { getChartSummaries, type LibrarySnapshot } from '@/domain/library/librarySnapshot';
 import { getDescendants, getOutermostItems } from '@/domain/library/tree';
 import { repairLibrary } from '@/domain/recovery/repairLibrary';
-import { repairTrackStates } from '@/domain/recovery/repairTrackStates';
+import { removeOrphanedTrackStates } from '@/domain/recovery/repairTrackStates';
 
 const BASE64_BYTES_PER_CELL = 4 / 3;
 
@@ -16,7 +16,7 @@ export function filterSnapshot(
   isIncluded: (itemId: string) => boolean,
 ): LibrarySnapshot {
   const library = repairLibrary(new Map([...snapshot.library].filter(([itemId]) => isIncluded(itemId))));
-  return { library, trackStates: repairTrackStates(snapshot.trackStates, library) };
+  return { library, trackStates: removeOrphanedTrackStates(snapshot.trackStates, library) };
 }
 
 /** Returns `itemIds` with the contents of their folders and the charts of their projects. */

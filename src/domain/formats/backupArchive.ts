@@ -1,5 +1,5 @@
 import type { Chart } from '@/domain/chart/chart';
-import { getChartSummaries } from '@/domain/library/librarySnapshot';
+import { getDescendants } from '@/domain/library/tree';
 
 import { MANIFEST_FILE_NAME, parseBackupManifest, type BackupManifest } from './backupManifest';
 import { readChartEntry } from './chartReaders';
@@ -50,7 +50,7 @@ export async function readBackupArchive(
   const directoryPath = manifestEntry.name.slice(0, -MANIFEST_FILE_NAME.length);
   const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
   const chartEntries = new Map<string, ZipEntry>();
-  for (const { id } of getChartSummaries(manifest.library)) {
+  for (const { id } of getDescendants(manifest.library, null).filter(({ kind }) => kind === 'chart')) {
     const entryName = manifest.chartPaths.get(id);
     if (entryName === undefined) throw new FormatError({ type: 'invalidManifest' });
     const entry = entriesByName.get(directoryPath + entryName);

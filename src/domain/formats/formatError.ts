@@ -17,6 +17,7 @@ export type FormatProblem =
   | { type: 'invalidHex'; hex: string }
   | { type: 'overrideOutsideChart'; columnKey: string; width: number }
   | { type: 'overrideOutsidePalette'; columnNumber: number }
+  | { type: 'fileTooLarge' }
   | { type: 'chartFileTooLarge' }
   | { type: 'backupTooLarge' }
   | { type: 'manifestTooLarge' }

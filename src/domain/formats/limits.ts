@@ -12,6 +12,13 @@ export const FILE_LIMITS = {
 
 export const MAX_MANIFEST_BYTE_LENGTH = FILE_LIMITS.maxManifestMegabytes * BYTES_PER_MEGABYTE;
 
+/** The check for a file of unknown type. It allows for a zip's two headers per entry. */
+export function assertImportFileSize(byteLength: number): void {
+  if (byteLength > FILE_LIMITS.maxBackupMegabytes * BYTES_PER_MEGABYTE + 2 * MAX_MANIFEST_BYTE_LENGTH) {
+    throw new FormatError({ type: 'fileTooLarge' });
+  }
+}
+
 export function assertChartFileSize(byteLength: number): void {
   if (byteLength > FILE_LIMITS.maxChartFileMegabytes * BYTES_PER_MEGABYTE) {
     throw new FormatError({ type: 'chartFileTooLarge' });

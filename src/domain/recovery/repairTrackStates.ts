@@ -1,34 +1,39 @@
+import { clampNumber } from '@/domain/clampNumber';
 import { findChartSummary, findProject, type Library } from '@/domain/library/library';
 import type { TrackState, TrackStates } from '@/domain/tracking/trackState';
 
 const ROW_FIELDS = ['currentRow', 'repeatStart', 'repeatEnd', 'sessionStartRow'] as const;
 
 function clampTrackState(trackState: TrackState, height: number): TrackState {
-  const clampRow = (rowIndex: number): number => Math.max(0, Math.min(rowIndex, height - 1));
+  const clampRow = (rowIndex: number): number => clampNumber(rowIndex, 0, height - 1);
   const { currentRow, repeatStart, repeatEnd, sessionStartRow } = trackState;
   const hasRepeat = repeatStart !== null && repeatEnd !== null && repeatStart <= repeatEnd;
-  const clampedState: TrackState = {
+  return {
     ...trackState,
     currentRow: clampRow(currentRow),
     repeatStart: hasRepeat ? clampRow(repeatStart) : null,
     repeatEnd: hasRepeat ? clampRow(repeatEnd) : null,
     sessionStartRow: sessionStartRow === null ? null : clampRow(sessionStartRow),
   };
-  return ROW_FIELDS.every((field) => clampedState[field] === trackState[field]) ? trackState : clampedState;
 }
 
-/**
- * Drops the states whose chart is not in their project, and clamps the others to their chart's rows.
- * Returns `trackStates` itself if it is consistent with `library`.
- */
-export function repairTrackStates(trackStates: TrackStates, library: Library): TrackStates {
-  const repairedStates = new Map<string, TrackState>();
-  for (const [trackKey, trackState] of trackStates) {
-    const summary = findChartSummary(library, trackState.chartId);
-    if (summary && findProject(library, trackState.projectId)?.chartIds.includes(summary.id)) {
-      repairedStates.set(trackKey, clampTrackState(trackState, summary.height));
-    }
+/** Returns only the states that have a row outside their chart, each clamped to it. */
+export function getClampedTrackStates(trackStates: TrackStates, library: Library): TrackStates {
+  const clampedStates = new Map<string, TrackState>();
+  for (const [trackKey, state] of trackStates) {
+    const summary = findChartSummary(library, state.chartId);
+    if (!summary) continue;
+    const clampedState = clampTrackState(state, summary.height);
+    if (ROW_FIELDS.some((field) => clampedState[field] !== state[field]))
+      clampedStates.set(trackKey, clampedState);
   }
-  const isUnchanged = [...trackStates].every(([trackKey, state]) => repairedStates.get(trackKey) === state);
-  return isUnchanged ? trackStates : repairedStates;
+  return clampedStates;
+}
+
+/** Drops the states whose chart is not in their project. Returns `trackStates` itself if there are none. */
+export function removeOrphanedTrackStates(trackStates: TrackStates, library: Library): TrackStates {
+  const entries = [...trackStates].filter(([, { projectId, chartId }]) =>
+    findProject(library, projectId)?.chartIds.includes(chartId),
+  );
+  return entries.length === trackStates.size ? trackStates : new Map(entries);
 }
