@@ -1,0 +1,88 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { exportBackup, getBackupContents, type BackupFile } from '@/actions/backup/exportBackup';
+import { useFileSharing } from '@/components/sharing/useFileSharing';
+import { describeProblem } from '@/components/storage/describeProblem';
+import { TaskProgress } from '@/components/storage/TaskProgress';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ControlRow } from '@/components/ui/ControlRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useCloseSheet } from '@/contexts/SheetContext';
+import { useLongTask } from '@/hooks/useLongTask';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { BackupCovers } from './BackupCovers';
+import { BackupResult } from './BackupResult';
+import { ItemCounts } from './ItemCounts';
+
+/** Backs up `itemIds`, or the whole library if it is omitted. */
+export function BackupSheet({ itemIds }: { itemIds?: readonly string[] }): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const closeSheet = useCloseSheet();
+  const shareFile = useFileSharing();
+  const windowLayout = useWindowLayout();
+  const [contents] = useState(() => getBackupContents(runtime, itemIds));
+  const { state, startTask, abortTask } = useLongTask<BackupFile>();
+  const title = itemIds ? t('backup.title') : t('backup.titleAll');
+  const { library } = state.status === 'done' ? state.result.contents : contents;
+
+  async function createBackup(): Promise<void> {
+    const file = await startTask((options) => exportBackup(runtime, contents, options));
+    // The system share sheet would cover the list of skipped charts.
+    if (file?.skippedCharts.length === 0) await shareFile(file);
+  }
+
+  function renderFooter(): ReactElement {
+    if (state.status === 'running') {
+      return <TaskProgress label={t('backup.creating')} progress={state.progress} onCancel={abortTask} />;
+    }
+    if (state.status === 'done') {
+      return (
+        <ControlRow>
+          <Button label={t('common.close')} variant="secondary" onPress={closeSheet} />
+          <Button label={t('backup.share')} onPress={() => void shareFile(state.result)} />
+        </ControlRow>
+      );
+    }
+    return <Button label={t('backup.create')} onPress={() => void createBackup()} />;
+  }
+
+  if (library.size === 0) {
+    return (
+      <Sheet title={title}>
+        <EmptyState icon={Archive} title={t('backup.empty.title')} message={t('backup.empty.message')} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={title}
+      footer={renderFooter()}
+      onDismissRequest={state.status === 'running' ? abortTask : undefined}
+    >
+      {windowLayout !== 'phoneLandscape' && <BackupCovers library={library} />}
+      <ItemCounts library={library} />
+      {(state.status === 'idle' || state.status === 'running') && (
+        <AppText color="textMuted">{t('backup.description')}</AppText>
+      )}
+      {state.status === 'done' && <BackupResult file={state.result} />}
+      {state.status === 'failed' && (
+        <Banner
+          icon={CircleAlert}
+          tone="danger"
+          title={t('backup.failed.title')}
+          message={state.problem ? describeProblem(t, state.problem) : t('backup.failed.message')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { joinDetails } from '@/components/library/itemText';
+import { ChartPreview } from '@/components/thumbnails/ChartPreview';
+import { AppText } from '@/components/ui/AppText';
+import { Section } from '@/components/ui/Section';
+import { Swatch } from '@/components/ui/Swatch';
+import { getColorName } from '@/domain/chart/colorName';
+import { getDisplayedPaletteIndices } from '@/domain/chart/displayedColors';
+import type { NamedChart } from '@/domain/formats/chartJson';
+import { SPACING } from '@/theme/layout';
+
+const STACKED_LAYOUT_MIN_HEIGHT = 760;
+const STACKED_PREVIEW_HEIGHT_RATIO = 0.27;
+const INLINE_PREVIEW_WIDTH = 114;
+
+/** The preview, name, size and colors of a single imported chart. */
+export function ChartDetails({ name, chart }: NamedChart): ReactElement {
+  const { t } = useTranslation();
+  const windowHeight = useWindowDimensions().height;
+  const isStacked = windowHeight >= STACKED_LAYOUT_MIN_HEIGHT;
+  const previewWidth = isStacked
+    ? Math.round(windowHeight * STACKED_PREVIEW_HEIGHT_RATIO)
+    : INLINE_PREVIEW_WIDTH;
+  const usedColors = useMemo(
+    () => getDisplayedPaletteIndices(chart).map((index) => chart.palette[index]),
+    [chart],
+  );
+  const details = [
+    t('common.size', { width: chart.width, height: chart.height }),
+    t(`common.weaveTypes.${chart.weaveType}`),
+    t('storage.import.colorCount', { count: usedColors.length }),
+  ];
+
+  return (
+    <Section cardStyle={isStacked ? styles.stackedCard : styles.inlineCard}>
+      <ChartPreview chart={chart} width={previewWidth} />
+      <View style={isStacked ? styles.stackedText : styles.inlineText}>
+        <AppText
+          role="heading"
+          variant={isStacked ? 'subtitle' : 'heading'}
+          style={isStacked && styles.centeredText}
+        >
+          {name}
+        </AppText>
+        <AppText color="textMuted" style={isStacked && styles.centeredText}>
+          {joinDetails(details)}
+        </AppText>
+        <View
+          accessible
+          role="img"
+          aria-label={usedColors.map(getColorName).join(', ')}
+          style={[styles.swatches, isStacked && styles.centeredSwatches]}
+        >
+          {usedColors.map(({ hex }) => (
+            <Swatch key={hex} hex={hex} size={26} />
+          ))}
+        </View>
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  stackedCard: { alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.xl },
+  inlineCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  stackedText: { alignSelf: 'stretch', gap: 2 },
+  inlineText: { flex: 1, gap: 2 },
+  centeredText: { textAlign: 'center' },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.sm },
+  centeredSwatches: { justifyContent: 'center' },
+});
