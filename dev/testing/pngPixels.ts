@@ -32,10 +32,10 @@ export function decodePng(pngBytes: Uint8Array): DecodedPng {
   };
 }
 
-/** Returns the letter of the `TEST_PALETTE` color nearest to the pixel, or `.` if it is transparent. */
+/** Returns the letter of the `TEST_PALETTE` color nearest to the pixel, or `.` if it is mostly transparent. */
 export function getNearestColorLetter(image: DecodedPng, x: number, y: number): string {
   const pixel = image.getPixel(x, y);
-  if (pixel.a === 0) return '.';
+  if (pixel.a < 0.5) return '.';
   const distances = TEST_PALETTE.map(({ hex }) => {
     const { r, g, b } = colord(hex).toRgb();
     return Math.hypot(r - pixel.r, g - pixel.g, b - pixel.b);

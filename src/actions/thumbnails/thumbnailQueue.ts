@@ -1,5 +1,5 @@
 import type { Runtime } from '@/actions/runtime';
-import { findChartSummary } from '@/domain/library/library';
+import { findChartSummary, type Library } from '@/domain/library/library';
 import { getThumbnailKey, type ThumbnailFile, type ThumbnailTarget } from '@/domain/thumbnails/thumbnail';
 
 import { generateThumbnail, isRenderingPaused } from './generateThumbnail';
@@ -29,6 +29,7 @@ function findMissingThumbnail(runtime: Runtime, editedChartId: string | null): T
 export function startThumbnailQueue(runtime: Runtime): ThumbnailQueue {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let editedChartId: string | null = null;
+  let scannedLibrary: Library | null = null;
   let isTaskRunning = false;
   let isStopped = false;
 
@@ -47,7 +48,10 @@ export function startThumbnailQueue(runtime: Runtime): ThumbnailQueue {
   function runUpdate(): void {
     timer = undefined;
     if (isRenderingPaused(runtime)) return;
-    removeStaleThumbnails(runtime);
+    // Scrolling requests an update on most frames, and the scan reads every entry.
+    const { library } = runtime.libraryStore.getState();
+    if (library !== scannedLibrary) removeStaleThumbnails(runtime);
+    scannedLibrary = library;
     if (isTaskRunning) return;
     const file = findMissingThumbnail(runtime, editedChartId);
     if (file) void runTask(() => generateThumbnail(runtime, file));

@@ -35,7 +35,7 @@ export function FolderCover({ folderId, width }: FolderCoverProps): ReactElement
   const emptyStripStyle = {
     ...styles.emptyStrip,
     borderColor: colors.switchTrack,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.control,
   };
 
   return (

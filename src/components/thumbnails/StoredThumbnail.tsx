@@ -25,6 +25,7 @@ export function StoredThumbnail({ chartId, kind }: ThumbnailTarget): ReactElemen
     <WovenImage
       testID={testID}
       image={{ status: 'ready', uri }}
+      contentFit={kind === 'overview' ? 'fill' : 'cover'}
       onError={() => discardUnreadableThumbnail(runtime, entry)}
     />
   );

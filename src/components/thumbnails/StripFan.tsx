@@ -18,14 +18,15 @@ const ARC_DEPTH_RATIO = 0.22;
 /** Spreads strips around its center. Rotated strips extend beyond its bounds. */
 export function StripFan({ strips, stripWidth, pitch, stripStyle }: StripFanProps): ReactElement {
   const size = { width: stripWidth, height: stripWidth * STRIP_HEIGHT_RATIO };
+  const centerIndex = (strips.length - 1) / 2;
 
   return (
     <View style={size}>
       {strips.map((strip, index) => {
-        const centerOffset = index - (strips.length - 1) / 2;
+        const centerOffset = index - centerIndex;
         const transform = [
           { translateX: centerOffset * pitch },
-          { translateY: (Math.abs(centerOffset) - 1) * stripWidth * ARC_DEPTH_RATIO },
+          { translateY: (Math.abs(centerOffset) - centerIndex) * stripWidth * ARC_DEPTH_RATIO },
           { rotate: `${centerOffset * ANGLE_STEP_DEGREES}deg` },
         ];
         return (

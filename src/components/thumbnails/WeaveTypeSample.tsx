@@ -17,7 +17,7 @@ export function WeaveTypeSample({ weaveType, height }: WeaveTypeSampleProps): Re
 
   return (
     <View style={[styles.sample, { height }]}>
-      <WovenImage testID="weave-type-sample" image={image} contentFit="cover" />
+      <WovenImage testID="weave-type-sample" image={image} />
     </View>
   );
 }

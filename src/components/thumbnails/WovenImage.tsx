@@ -12,12 +12,13 @@ interface WovenImageProps {
   image: WovenImageState;
   /** Prefixes the test ids of the placeholders too. */
   testID: string;
+  /** Android downsamples with `cover`, the default, but not with `fill`. */
   contentFit?: ImageContentFit;
   onError?: () => void;
 }
 
 /** Fills its parent with a rendered band, or with the placeholder for its state. */
-export function WovenImage({ image, testID, contentFit = 'fill', onError }: WovenImageProps): ReactElement {
+export function WovenImage({ image, testID, contentFit = 'cover', onError }: WovenImageProps): ReactElement {
   const { colors } = useTheme();
 
   switch (image.status) {

@@ -18,25 +18,29 @@ function renderDataUri(chart: Chart, kind: ThumbnailKind): string {
   return `data:image/png;base64,${fromUint8Array(pngBytes)}`;
 }
 
-/** Renders a chart that is not in the library, after the first frame. The image stays in memory only. */
+/**
+ * Renders a chart that is not in the library, after the first frame, and keeps the image in memory only.
+ * When `chart` changes, the previous image stays until the next is ready.
+ */
 export function useRenderedImage(chart: Chart, kind: ThumbnailKind): WovenImageState {
   const { services } = useRuntime();
-  const [attemptedChart, setAttemptedChart] = useState<Chart | null>(null);
-  const uri = getCachedUris(chart).get(kind);
+  const [latestImage, setLatestImage] = useState<WovenImageState>({ status: 'loading' });
+  const cachedUri = getCachedUris(chart).get(kind);
 
   useEffect(() => {
-    if (uri !== undefined) return;
+    if (cachedUri !== undefined) return;
     const timer = setTimeout(() => {
       try {
-        getCachedUris(chart).set(kind, renderDataUri(chart, kind));
+        const uri = renderDataUri(chart, kind);
+        getCachedUris(chart).set(kind, uri);
+        setLatestImage({ status: 'ready', uri });
       } catch (error) {
         reportError(services, error);
+        setLatestImage({ status: 'failed' });
       }
-      setAttemptedChart(chart);
     });
     return () => clearTimeout(timer);
-  }, [services, chart, kind, uri]);
+  }, [services, chart, kind, cachedUri]);
 
-  if (uri !== undefined) return { status: 'ready', uri };
-  return { status: attemptedChart === chart ? 'failed' : 'loading' };
+  return cachedUri === undefined ? latestImage : { status: 'ready', uri: cachedUri };
 }

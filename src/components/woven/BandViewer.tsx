@@ -74,5 +74,5 @@ export function BandViewer({ faces, size, bottomInset }: BandViewerProps): React
 
 const styles = StyleSheet.create({
   canvas: { flex: 1 },
-  zoomControls: { position: 'absolute', alignSelf: 'center' },
+  zoomControls: { position: 'absolute', right: SPACING.md },
 });

@@ -13,6 +13,7 @@ import {
   clampBandViewport,
   INITIAL_BAND_VIEWPORT,
   panBandViewport,
+  setBandZoom,
   zoomBandViewport,
   type BandFrame,
   type BandViewport,
@@ -25,7 +26,6 @@ interface BandViewportControl {
   viewport: DerivedValue<BandViewport>;
   /** Pan with momentum, pinch, and double tap. */
   gesture: ComposedGesture;
-  /** Animates to `zoom` around the center of the view. */
   animateZoom: (zoom: number) => void;
 }
 
@@ -93,7 +93,6 @@ export function useBandViewport(frame: BandFrame): BandViewportControl {
   return {
     viewport,
     gesture: Gesture.Simultaneous(pan, pinch, doubleTap),
-    animateZoom: (targetZoom) =>
-      animateViewport(clampBandViewport(frame, { ...readViewport(frame, values), zoom: targetZoom })),
+    animateZoom: (targetZoom) => animateViewport(setBandZoom(frame, readViewport(frame, values), targetZoom)),
   };
 }

@@ -4,6 +4,7 @@ import {
   getBandPlacement,
   INITIAL_BAND_VIEWPORT,
   panBandViewport,
+  setBandZoom,
   zoomBandViewport,
 } from './bandViewport';
 
@@ -59,6 +60,12 @@ test.each([
   const viewport = zoomBandViewport(FRAME, INITIAL_BAND_VIEWPORT, scale, VIEW_CENTER);
 
   expect(getBandPlacement(FRAME, viewport, 0).width).toBeCloseTo(expectedWidth);
+});
+
+test('setBandZoom enlarges the first band, not the gap between two', () => {
+  const viewport = setBandZoom(FRAME, INITIAL_BAND_VIEWPORT, 4);
+
+  expect(getBandPlacement(FRAME, viewport, 0)).toMatchObject({ x: expect.closeTo(-70), width: 400 });
 });
 
 test('a label is centered on the visible part of its band', () => {

@@ -46,7 +46,7 @@ export function clampBandViewport(frame: BandFrame, viewport: BandViewport): Ban
   const viewWidth = frame.size.width / (frame.bandWidth * zoom);
   const margin = Math.min(GAP_RATIO, viewWidth / 8);
   const maxX = Math.max(0, (contentWidth - viewWidth) / 2 + margin);
-  return { x: maxX === 0 ? 0 : clampNumber(viewport.x, -maxX, maxX), y: viewport.y, zoom };
+  return { x: clampNumber(viewport.x, -maxX, maxX), y: viewport.y, zoom };
 }
 
 /** Moves the bands by `distance`, in points. */
@@ -71,6 +71,13 @@ export function zoomBandViewport(
   const x = viewport.x + (focalPoint.x - frame.size.width / 2) * shiftPerPoint;
   const y = viewport.y + (focalPoint.y - frame.size.height / 2) * shiftPerPoint;
   return clampBandViewport(frame, { x, y, zoom });
+}
+
+/** Zooms around the center of the view, or toward the first band if the gap between two is centered. */
+export function setBandZoom(frame: BandFrame, viewport: BandViewport, zoom: number): BandViewport {
+  const isGapCentered = frame.bandCount === 2 && Math.abs(viewport.x) < GAP_RATIO / 2;
+  const x = isGapCentered ? -(1 + GAP_RATIO) / 2 : viewport.x;
+  return clampBandViewport(frame, { x, y: viewport.y, zoom });
 }
 
 export function getBandPlacement(frame: BandFrame, viewport: BandViewport, bandIndex: number): BandPlacement {

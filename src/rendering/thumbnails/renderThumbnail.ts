@@ -1,8 +1,9 @@
-import { ImageFormat, Skia, type SkSurface } from '@shopify/react-native-skia';
+import { Skia, type SkSurface } from '@shopify/react-native-skia';
 
 import type { Size } from '@/domain/canvas/geometry';
 import type { Chart } from '@/domain/chart/chart';
 import type { ThumbnailKind } from '@/domain/thumbnails/thumbnail';
+import { encodeSurface } from '@/rendering/encodeSurface';
 import { drawWovenBand } from '@/rendering/woven/drawWovenBand';
 import { createWovenBand, disposeWovenBand } from '@/rendering/woven/wovenBand';
 
@@ -32,15 +33,11 @@ export function renderThumbnailPng(
   const surface = getSharedSurface(size);
   const canvas = surface.getCanvas();
   const band = createWovenBand(chart);
-  canvas.clear(Skia.Color('transparent'));
-  for (const section of sections) drawWovenBand(canvas, band, section, 1);
-  surface.flush();
-
-  const snapshot = surface.makeImageSnapshot({ x: 0, y: 0, ...size });
-  // The native encoder returns null when it cannot read the texture, which its type does not declare.
-  const pngBytes: Uint8Array | null = snapshot.encodeToBytes(ImageFormat.PNG);
-  snapshot.dispose();
-  disposeWovenBand(band);
-  if (!pngBytes) throw new Error(`encodeToBytes failed for a ${size.width}×${size.height} thumbnail`);
-  return pngBytes;
+  try {
+    canvas.clear(Skia.Color('transparent'));
+    for (const section of sections) drawWovenBand(canvas, band, section, 1);
+    return encodeSurface(surface, size);
+  } finally {
+    disposeWovenBand(band);
+  }
 }

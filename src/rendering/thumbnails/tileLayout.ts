@@ -8,8 +8,8 @@ const MAX_COLUMN_WIDTH_RATIO = 1 / 4;
 const MIN_STRIP_WIDTH_GAIN = 1.1;
 /** Keeps the first and last rows of side-by-side strips clear of the tile's rounded corners. */
 const STRIP_MARGIN_RATIO = 0.07;
-/** The share of the distance between two strips' left edges that the strip itself covers. */
-const STRIP_FILL_RATIO = 0.88;
+const STRIP_GAP_RATIO = 0.14;
+const MIN_STRIP_GAP_COLUMNS = 0.6;
 
 /** The part of a chart that a tile must show. */
 export interface TileContent {
@@ -23,10 +23,15 @@ function getBandWidth(content: TileContent, rowCount: number, height: number): n
   return (height / rowCount / content.cellHeightRatio) * content.columnCount;
 }
 
+/** Returns the space between two strips, in strip widths. */
+function getGapRatio({ columnCount }: TileContent): number {
+  return Math.max(STRIP_GAP_RATIO, MIN_STRIP_GAP_COLUMNS / columnCount);
+}
+
 function getStripWidth(content: TileContent, stripCount: number, area: Size): number {
   const rowsPerStrip = Math.ceil(content.rowCount / stripCount);
-  const maxPitch = area.width / (stripCount - 1 + STRIP_FILL_RATIO);
-  return Math.min(getBandWidth(content, rowsPerStrip, area.height), maxPitch * STRIP_FILL_RATIO);
+  const maxWidth = area.width / (stripCount + (stripCount - 1) * getGapRatio(content));
+  return Math.min(getBandWidth(content, rowsPerStrip, area.height), maxWidth);
 }
 
 function findStripCount(content: TileContent, area: Size): number {
@@ -45,7 +50,7 @@ function layOutStrips(content: TileContent, tile: Size): BandSection[] {
   const rowsPerStrip = Math.ceil(content.rowCount / stripCount);
   const width = getStripWidth(content, stripCount, area);
   const rowHeight = (width / content.columnCount) * content.cellHeightRatio;
-  const pitch = width / STRIP_FILL_RATIO;
+  const pitch = width * (1 + getGapRatio(content));
   const left = (tile.width - (stripCount - 1) * pitch - width) / 2;
   const top = Math.round((tile.height - rowsPerStrip * rowHeight) / 2);
 

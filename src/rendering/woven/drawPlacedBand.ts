@@ -8,6 +8,8 @@ import type { WovenBand } from './wovenBand';
 
 const SHADOW_COLOR = '#00000059';
 const SHADOW_SIGMA = 7;
+// Every frame shares it, because the native SkMaskFilter has no dispose().
+const SHADOW_FILTER = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_SIGMA, true);
 
 export interface PlacedBand {
   readonly band: WovenBand;
@@ -18,12 +20,10 @@ export interface PlacedBand {
 function drawBandShadow(canvas: SkCanvas, { x, width, height }: BandPlacement): void {
   'worklet';
   const overhang = 3 * SHADOW_SIGMA;
-  const blurFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_SIGMA, true);
   const paint = createFillPaint(SHADOW_COLOR);
-  paint.setMaskFilter(blurFilter);
+  paint.setMaskFilter(SHADOW_FILTER);
   canvas.drawRect({ x, y: -overhang, width, height: height + 2 * overhang }, paint);
   paint.dispose();
-  blurFilter.dispose();
 }
 
 /** Draws the band through the whole height of a view, above its shadow. */

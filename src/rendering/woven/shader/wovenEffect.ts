@@ -27,7 +27,7 @@ half4 main(float2 point) {
     return half4(averageCells(position, 1.0 / (cellSize * pixelRatio)), 1.0);
   } else {
     Segment segment = findSegment(position);
-    float relief = mix(0.45, 1.0, smoothstep(MIN_THREAD_SIZE, 9.0, threadSize));
+    float relief = mix(0.45, 1.0, smoothstep(MIN_THREAD_SIZE, 14.0, threadSize));
     float3 color = mix(segment.color, shadeSegment(segment, threadSize), relief);
     return half4(color, 1.0) * getSelvedgeCoverage(position, threadSize);
   }

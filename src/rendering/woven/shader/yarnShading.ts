@@ -30,15 +30,15 @@ float3 shadeSegment(Segment segment, float threadSize) {
   float height = sqrt(max(0.0, 1.0 - squaredRadius)) * (1.0 - plyDepth * plyGroove * plyGroove);
 
   float2 slope = segment.isWeft ? float2(segment.taper, across) : float2(across, segment.taper);
-  float light = height * (1.0 + 0.16 * dot(slope, LIGHT_DIRECTION)) + 0.08 * (variation - 0.5);
+  float light = height * (1.06 + 0.16 * dot(slope, LIGHT_DIRECTION)) + 0.08 * (variation - 0.5);
   if (threadSize > 20.0) {
     float2 fiberPosition = float2(plyPosition * 10.0 + across * 3.0, across * 2.0 + variation * 50.0);
     light += 0.3 * height * smoothstep(20.0, 64.0, threadSize) * getNoise(fiberPosition);
   }
 
   // Light in a crevice has bounced off the same yarn, so the shadow is more saturated, not gray.
-  float3 shadowColor = segment.color * (0.28 + 0.28 * segment.color);
-  float3 color = mix(shadowColor, segment.color * 1.04, light) + 0.035 * light * light * light;
+  float3 shadowColor = segment.color * (0.3 + 0.3 * segment.color);
+  float3 color = mix(shadowColor, segment.color * 1.03, light) + 0.025 * light * light * light;
   float gapDepth = smoothstep(0.9, 1.35, squaredRadius);
   return saturate(color * (1.0 - 0.5 * gapDepth));
 }
