@@ -1,0 +1,9 @@
+const { hasFirebaseFiles } = require('./plugins/firebaseFiles');
+
+const unlinked = { platforms: { android: null, ios: null } };
+
+module.exports = {
+  dependencies: hasFirebaseFiles
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+};
