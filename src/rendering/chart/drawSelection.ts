@@ -21,12 +21,12 @@ const SHADOW_OFFSET = 3;
 
 function drawShadow(canvas: SkCanvas, rect: Rect): void {
   'worklet';
+  // Left to the garbage collector: the native SkMaskFilter has no dispose method, despite its type.
   const blurFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_BLUR_SIGMA, true);
   const paint = createFillPaint(SHADOW_COLOR);
   paint.setMaskFilter(blurFilter);
   canvas.drawRect({ ...rect, y: rect.y + SHADOW_OFFSET }, paint);
   paint.dispose();
-  blurFilter.dispose();
 }
 
 /** Draws the selected cells where a duplicate floats, or where a nudge animation has brought them. */
