@@ -9,6 +9,11 @@ export function installReactNativeShims(): void {
     HTMLElement.prototype.focus.call(this, { preventScroll: true });
   };
 
+  // In React Native no view shrinks by default, but react-native-svg leaves the CSS default.
+  document.head.append(
+    Object.assign(document.createElement('style'), { textContent: 'svg { flex-shrink: 0 }' }),
+  );
+
   // Escape acts as Android Back.
   const backListeners = new Set<() => boolean>();
   Object.assign(BackHandler, {

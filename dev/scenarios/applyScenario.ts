@@ -22,10 +22,9 @@ async function rejectWrites({ services }: Runtime): Promise<void> {
     Promise.reject(new Error(`no space left for path "${path}"`));
 }
 
-async function corruptChartFile({ services, libraryStore }: Runtime): Promise<void> {
+async function corruptChartFile({ services, libraryStore }: Runtime, chartName: string): Promise<void> {
   for (const { id, name } of libraryStore.getState().library.values()) {
-    if (name === 'River pebbles')
-      await services.documentFileStore.writeFile(getChartPath(id), TRUNCATED_JSON);
+    if (name === chartName) await services.documentFileStore.writeFile(getChartPath(id), TRUNCATED_JSON);
   }
 }
 
@@ -49,7 +48,14 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
   'long-text': { addData: addLongTextLibrary },
   'write-failure': { addData: addSampleLibrary, injectFault: rejectWrites },
   'read-failure': { addData: addSampleLibrary, injectFault: rejectReads },
-  'corrupt-files': { addData: addSampleLibrary, injectFault: corruptChartFile },
+  'corrupt-files': {
+    addData: addSampleLibrary,
+    injectFault: (runtime) => corruptChartFile(runtime, 'River pebbles'),
+  },
+  'corrupt-project-chart': {
+    addData: addSampleLibrary,
+    injectFault: (runtime) => corruptChartFile(runtime, 'Running key'),
+  },
   'corrupt-index': { addData: addSampleLibrary, injectFault: corruptIndexFile },
   loading: { addData: addSampleLibrary, injectFault: suspendReads },
 };

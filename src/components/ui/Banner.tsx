@@ -18,6 +18,8 @@ interface BannerProps {
   icon: LucideIcon;
   title?: string;
   message?: string;
+  /** Truncates `message`, for one that ends in an item's name. */
+  messageLineCount?: number;
   tone?: Tone;
   action?: BannerAction;
   trailing?: ReactNode;
@@ -30,6 +32,7 @@ export function Banner({
   icon: Icon,
   title,
   message,
+  messageLineCount,
   tone = 'accent',
   action,
   trailing,
@@ -49,7 +52,7 @@ export function Banner({
           </AppText>
         )}
         {message !== undefined && (
-          <AppText variant="caption" weight="medium">
+          <AppText variant="caption" weight="medium" numberOfLines={messageLineCount}>
             {message}
           </AppText>
         )}

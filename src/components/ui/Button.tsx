@@ -65,6 +65,7 @@ export function Button({
         variant="label"
         color={foreground}
         isCompact={size !== 'regular'}
+        numberOfLines={size === 'regular' ? 2 : 1}
         style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}
