@@ -5,8 +5,8 @@ import { App } from '@/App';
 
 import { createBrowserServices } from './browser/browserServices';
 import { installFontScaling } from './browser/fontScaling';
+import { preventGridTouchDefaults } from './browser/gridTouchDefaults';
 import { installReactNativeShims } from './browser/reactNativeShims';
-import { suppressRetargetedClicks } from './browser/retargetedClicks';
 import { installScrollLock } from './browser/scrollLock';
 import { installSkiaDisposal } from './browser/skiaDisposal';
 import { applyScenario } from './scenarios/applyScenario';
@@ -17,7 +17,7 @@ async function startBrowserPreview(): Promise<void> {
   installReactNativeShims();
   installFontScaling();
   installScrollLock();
-  suppressRetargetedClicks();
+  preventGridTouchDefaults();
 
   const scenarioName = new URLSearchParams(location.search).get('scenario');
   const services = await createBrowserServices({ isPersistent: scenarioName === null });

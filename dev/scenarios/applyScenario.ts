@@ -1,7 +1,7 @@
 import type { Runtime } from '@/actions/runtime';
 import { HINT_IDS } from '@/domain/settings';
 import type { Services } from '@/services/services';
-import { getChartPath, INDEX_PATH } from '@/storage/storagePaths';
+import { CHART_DIRECTORY, getChartPath, INDEX_PATH } from '@/storage/storagePaths';
 
 import { addCoverGallery } from './coverGallery';
 import { addLargeCharts, addLargeLibrary } from './largeLibrary';
@@ -36,8 +36,10 @@ async function rejectReads({ services }: Runtime): Promise<void> {
   services.documentFileStore.readText = (path) => Promise.reject(new Error(`I/O error for path "${path}"`));
 }
 
-async function suspendReads({ services }: Runtime): Promise<void> {
-  services.documentFileStore.readText = () => new Promise(() => {});
+async function suspendReads({ services: { documentFileStore } }: Runtime, pathPrefix: string): Promise<void> {
+  const readText = documentFileStore.readText.bind(documentFileStore);
+  documentFileStore.readText = (path) =>
+    path.startsWith(pathPrefix) ? new Promise(() => {}) : readText(path);
 }
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
@@ -57,7 +59,11 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
     injectFault: (runtime) => corruptChartFile(runtime, 'Running key'),
   },
   'corrupt-index': { addData: addSampleLibrary, injectFault: corruptIndexFile },
-  loading: { addData: addSampleLibrary, injectFault: suspendReads },
+  loading: { addData: addSampleLibrary, injectFault: (runtime) => suspendReads(runtime, INDEX_PATH) },
+  'chart-loading': {
+    addData: addSampleLibrary,
+    injectFault: (runtime) => suspendReads(runtime, CHART_DIRECTORY),
+  },
 };
 
 /** Stores the scenario's data in `services`, with every first-use hint dismissed. */
