@@ -1,9 +1,9 @@
 import type { Runtime } from '@/actions/runtime';
 import {
-  findChartSummary,
   findProject,
   getLeadingSortIndex,
   upsertItems,
+  type ChartSummary,
   type Project,
 } from '@/domain/library/library';
 import { getAvailableName, getSiblingNames } from '@/domain/library/names';
@@ -32,12 +32,10 @@ export function createProject(
 }
 
 /** Creates a project that is named after the chart and is in the chart's folder. */
-export function createChartProject(runtime: Runtime, chartId: string): Project {
+export function createChartProject(runtime: Runtime, summary: ChartSummary): Project {
   const { library } = runtime.libraryStore.getState();
-  const summary = findChartSummary(library, chartId);
-  if (!summary) throw new Error(`chartId "${chartId}" is not a chart in the library`);
   const name = getAvailableName(summary.name, getSiblingNames(library, summary.folderId, 'project'));
-  return createProject(runtime, { name, folderId: summary.folderId, chartIds: [chartId] });
+  return createProject(runtime, { name, folderId: summary.folderId, chartIds: [summary.id] });
 }
 
 function updateChartIds(

@@ -2,6 +2,7 @@ import type { Runtime } from '@/actions/runtime';
 import type { NumberRange, RowNumbering } from '@/domain/chart/rowNumbers';
 import { applyRepeat, removeRepeat } from '@/domain/tracking/repeat';
 import { moveToRowNumber, resetPosition } from '@/domain/tracking/rowNavigation';
+import { repeatCountSchema } from '@/domain/tracking/trackingSchemas';
 import type { TrackPosition, TrackState, TrackTarget } from '@/domain/tracking/trackState';
 
 import { findTrackState, readPosition, setTrackState, writePosition } from './trackStates';
@@ -44,17 +45,11 @@ export function clearRepeat(runtime: Runtime, target: TrackTarget): PositionChan
 }
 
 export function setRepeatCount(runtime: Runtime, target: TrackTarget, repeatCount: number): PositionChange {
-  if (!Number.isInteger(repeatCount) || repeatCount < 0) {
-    throw new RangeError(`repeatCount ${repeatCount} is not a non-negative integer`);
-  }
+  repeatCountSchema.parse(repeatCount);
   return changePosition(runtime, target, (position) => ({ ...position, repeatCount }));
 }
 
-/** False once a later step or a chart edit has replaced the state that `change` produced. */
-export function canUndoPositionChange(runtime: Runtime, { nextState }: PositionChange): boolean {
-  return findTrackState(runtime, nextState) === nextState;
-}
-
-export function undoPositionChange(runtime: Runtime, change: PositionChange): void {
-  if (canUndoPositionChange(runtime, change)) setTrackState(runtime, change.nextState, change.previousState);
+/** Does nothing once a later step or a chart edit has replaced `nextState`. */
+export function undoPositionChange(runtime: Runtime, { previousState, nextState }: PositionChange): void {
+  if (findTrackState(runtime, nextState) === nextState) setTrackState(runtime, nextState, previousState);
 }

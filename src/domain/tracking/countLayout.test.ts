@@ -27,16 +27,16 @@ test('two-digit counts take more width', () => {
 
 test('the font size decreases before the counts scroll', () => {
   expect(layOutCounts(createRuns(18), PANEL_SIZE, FONT_SIZES)).toMatchObject({
-    fontSize: 20,
+    fontSize: 21,
     hasOverflow: false,
   });
 });
 
-test('400 counts overflow in order at the minimum font size', () => {
+test('400 counts overflow in order, at the largest font size that adds no line', () => {
   const runs = createRuns(400);
 
   const layout = layOutCounts(runs, PANEL_SIZE, FONT_SIZES);
 
-  expect(layout).toMatchObject({ fontSize: 20, hasOverflow: true });
+  expect(layout).toMatchObject({ fontSize: 21, hasOverflow: true });
   expect(layout.lines.flat()).toEqual(runs);
 });

@@ -5,7 +5,6 @@ import type { ColorRun } from './colorRuns';
 export const COUNT_CHIP_GAP = 6;
 
 const MIN_CHIP_HEIGHT = 44;
-const FONT_SIZE_STEP = 2;
 
 /** In multiples of the font size. The base width covers the swatch and the padding. */
 const CHIP_BASE_WIDTH = 1.9;
@@ -21,6 +20,7 @@ export interface CountLayout {
   readonly lines: readonly (readonly ColorRun[])[];
   /** Includes the gap below the line. */
   readonly lineHeight: number;
+  readonly height: number;
   readonly hasOverflow: boolean;
 }
 
@@ -49,23 +49,21 @@ function wrapRuns(runs: readonly ColorRun[], size: Size, fontSize: number): Coun
     remainingWidth -= width + COUNT_CHIP_GAP;
   }
   const lineHeight = getChipHeight(fontSize) + COUNT_CHIP_GAP;
-  return {
-    fontSize,
-    lines,
-    lineHeight,
-    hasOverflow: lines.length * lineHeight - COUNT_CHIP_GAP > size.height,
-  };
+  const height = lines.length * lineHeight - COUNT_CHIP_GAP;
+  return { fontSize, lines, lineHeight, height, hasOverflow: height > size.height };
 }
 
-/** Wraps `runs` at the largest font size at which they need no scrolling, else at `minFontSize`. */
+/** Wraps `runs` at the largest font size that needs no scrolling, or no more than `minFontSize` needs. */
 export function layOutCounts(
   runs: readonly ColorRun[],
   size: Size,
   { minFontSize, maxFontSize }: FontSizeRange,
 ): CountLayout {
-  for (let fontSize = maxFontSize; fontSize > minFontSize; fontSize -= FONT_SIZE_STEP) {
+  const smallestLayout = wrapRuns(runs, size, minFontSize);
+  const maxHeight = Math.max(size.height, smallestLayout.height);
+  for (let fontSize = maxFontSize; fontSize > minFontSize; fontSize--) {
     const layout = wrapRuns(runs, size, fontSize);
-    if (!layout.hasOverflow) return layout;
+    if (layout.height <= maxHeight) return layout;
   }
-  return wrapRuns(runs, size, minFontSize);
+  return smallestLayout;
 }

@@ -1,3 +1,5 @@
+import { ZodError } from 'zod';
+
 import type { RowNumbering } from '@/domain/chart/rowNumbers';
 
 import { applyRepeat, getRepeatRange, suggestRepeatRange } from './repeat';
@@ -33,7 +35,7 @@ test.each([
   { firstNumber: 0, lastNumber: 4 },
   { firstNumber: 5, lastNumber: 13 },
 ])('applyRepeat rejects rows $firstNumber to $lastNumber of 12', (range) => {
-  expect(() => applyRepeat(POSITION, TOP_DOWN, range)).toThrow(RangeError);
+  expect(() => applyRepeat(POSITION, TOP_DOWN, range)).toThrow(ZodError);
 });
 
 test('getRepeatRange returns ascending row numbers for a bottomUp chart', () => {

@@ -1,3 +1,4 @@
+import type { Chart } from '@/domain/chart/chart';
 import {
   getRowIndex,
   getRowNumber,
@@ -6,16 +7,11 @@ import {
   type RowNumbering,
 } from '@/domain/chart/rowNumbers';
 
+import { createRepeatRangeSchema } from './trackingSchemas';
 import type { TrackPosition } from './trackState';
 
 export function containsNumber({ firstNumber, lastNumber }: NumberRange, rowNumber: number): boolean {
   return rowNumber >= firstNumber && rowNumber <= lastNumber;
-}
-
-export function assertRowNumber({ height }: RowNumbering, rowNumber: number): void {
-  if (!Number.isInteger(rowNumber) || rowNumber < 1 || rowNumber > height) {
-    throw new RangeError(`rowNumber ${rowNumber} is not an integer in 1..${height}`);
-  }
 }
 
 /** Returns the repeat in displayed row numbers, or null if none is set. */
@@ -35,12 +31,7 @@ export function applyRepeat(
   numbering: RowNumbering,
   range: NumberRange,
 ): TrackPosition {
-  const { firstNumber, lastNumber } = range;
-  assertRowNumber(numbering, firstNumber);
-  assertRowNumber(numbering, lastNumber);
-  if (firstNumber > lastNumber) {
-    throw new RangeError(`firstNumber ${firstNumber} is greater than lastNumber ${lastNumber}`);
-  }
+  const { firstNumber, lastNumber } = createRepeatRangeSchema(numbering.height).parse(range);
   const firstRowIndex = getRowIndex(numbering, firstNumber);
   const lastRowIndex = getRowIndex(numbering, lastNumber);
   const containsCurrentRow = containsNumber(range, getRowNumber(numbering, position.currentRow));
@@ -63,4 +54,10 @@ export function removeRepeat({ currentRow }: TrackPosition): TrackPosition {
 export function suggestRepeatRange(height: number, repeatRowCount: number, rowNumber: number): NumberRange {
   const lastNumber = Math.min(height, Math.ceil(rowNumber / repeatRowCount) * repeatRowCount);
   return { firstNumber: lastNumber - repeatRowCount + 1, lastNumber };
+}
+
+export function cropToRepeat(chart: Chart, { firstNumber, lastNumber }: NumberRange): Chart {
+  const height = lastNumber - firstNumber + 1;
+  const startOffset = Math.min(getRowIndex(chart, firstNumber), getRowIndex(chart, lastNumber)) * chart.width;
+  return { ...chart, height, cells: chart.cells.slice(startOffset, startOffset + height * chart.width) };
 }

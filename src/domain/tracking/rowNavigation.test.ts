@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { ZodError } from 'zod';
 
 import type { RowNumbering } from '@/domain/chart/rowNumbers';
 
@@ -99,7 +100,7 @@ describe('moveToRowNumber', () => {
   });
 
   test.each([0, 13, 1.5, NaN])('rejects row number %d', (rowNumber) => {
-    expect(() => moveToRowNumber({ ...NO_REPEAT, currentRow: 0 }, TOP_DOWN, rowNumber)).toThrow(RangeError);
+    expect(() => moveToRowNumber({ ...NO_REPEAT, currentRow: 0 }, TOP_DOWN, rowNumber)).toThrow(ZodError);
   });
 });
 

@@ -1,12 +1,7 @@
 import { getRowIndex, getRowNumber, type RowNumbering } from '@/domain/chart/rowNumbers';
 
-import {
-  assertRowNumber,
-  containsNumber,
-  getDisplayedRepeatCount,
-  getRepeatRange,
-  removeRepeat,
-} from './repeat';
+import { containsNumber, getDisplayedRepeatCount, getRepeatRange, removeRepeat } from './repeat';
+import { createRowNumberSchema } from './trackingSchemas';
 import { MIN_REPEAT_COUNT, type TrackPosition } from './trackState';
 
 export type StepDirection = 'next' | 'previous';
@@ -45,7 +40,7 @@ export function moveToRowNumber(
   numbering: RowNumbering,
   rowNumber: number,
 ): TrackPosition {
-  assertRowNumber(numbering, rowNumber);
+  createRowNumberSchema(numbering.height).parse(rowNumber);
   const repeatRange = getRepeatRange(position, numbering);
   const movedPosition = {
     ...position,

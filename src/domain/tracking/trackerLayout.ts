@@ -1,5 +1,6 @@
 import { getDrawnWidth, getRowOffset, type ChartGrid } from '@/domain/canvas/chartGrid';
-import { clamp, type Rect, type Size } from '@/domain/canvas/geometry';
+import type { Rect, Size } from '@/domain/canvas/geometry';
+import { clampNumber } from '@/domain/clampNumber';
 
 import type { ColorRun } from './colorRuns';
 
@@ -48,17 +49,18 @@ export function getTrackerLayout(grid: ChartGrid, size: Size, zoom: TrackerZoom)
   const availableWidth = getAvailableWidth(grid, size);
   const columnCount = getDrawnWidth(grid);
   // The height limit leaves room for several adjacent rows around a narrow chart's current row.
-  const maxFittedCellSize = clamp(size.height / 10, 2 * READABLE_CELL_SIZE, MAX_CELL_SIZE);
-  const fittedCellSize = clamp(availableWidth / columnCount, MIN_CELL_SIZE, maxFittedCellSize);
+  const maxFittedCellSize = clampNumber(size.height / 10, 2 * READABLE_CELL_SIZE, MAX_CELL_SIZE);
+  const fittedCellSize = clampNumber(availableWidth / columnCount, MIN_CELL_SIZE, maxFittedCellSize);
   const defaultCellSize = fittedCellSize < MIN_FITTED_CELL_SIZE ? READABLE_CELL_SIZE : fittedCellSize;
-  const cellSize = clamp(zoom.cellSize ?? defaultCellSize, fittedCellSize, MAX_CELL_SIZE);
+  const cellSize = clampNumber(zoom.cellSize ?? defaultCellSize, fittedCellSize, MAX_CELL_SIZE);
 
   const width = Math.min(availableWidth, columnCount * cellSize);
-  const height = Math.round(clamp(size.height * 0.21, 40, 120));
-  const maxScrollColumn = Math.max(0, columnCount - width / cellSize);
+  const height = Math.round(clampNumber(size.height * 0.21, 40, 120));
+  // Rounding keeps floating-point error from making a fitted chart scrollable.
+  const maxScrollColumn = Math.round(columnCount * cellSize - width) / cellSize;
   return {
     cellSize,
-    scrollColumn: clamp(zoom.scrollColumn, 0, maxScrollColumn),
+    scrollColumn: clampNumber(zoom.scrollColumn, 0, maxScrollColumn),
     maxScrollColumn,
     rowRect: {
       x: getRowNumberWidth(grid) + FRAME_PADDING + (availableWidth - width) / 2,
@@ -92,7 +94,7 @@ export function getRunScrollColumn(
 ): number {
   const leftAlignedColumn = run.startIndex + getRowOffset(grid, rowIndex);
   const rightAlignedColumn = leftAlignedColumn + run.length - layout.rowRect.width / layout.cellSize;
-  return clamp(
+  return clampNumber(
     layout.scrollColumn,
     Math.min(leftAlignedColumn, rightAlignedColumn),
     Math.max(leftAlignedColumn, rightAlignedColumn),

@@ -1,0 +1,57 @@
+import Pointer from 'lucide-react-native/icons/pointer';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Pill } from '@/components/ui/Pill';
+import { useOpenSheet } from '@/contexts/SheetContext';
+import type { Chart } from '@/domain/chart/chart';
+import type { Tracker } from '@/hooks/tracker/useTracker';
+import { SPACING } from '@/theme/layout';
+
+import { RepeatSheet } from './RepeatSheet';
+
+interface TrackerOptionsProps {
+  chart: Chart;
+  tracker: Tracker;
+  isTapAnywhereEnabled: boolean;
+  onTapAnywhereChange: (isEnabled: boolean) => void;
+}
+
+export function TrackerOptions({
+  chart,
+  tracker,
+  isTapAnywhereEnabled,
+  onTapAnywhereChange,
+}: TrackerOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const { repeatRange } = tracker.position;
+
+  return (
+    <View style={styles.options}>
+      <Pill
+        icon={Repeat}
+        label={repeatRange ? t('tracker.repeat.range', { ...repeatRange }) : t('tracker.repeat.title')}
+        isActive={repeatRange !== null}
+        onPress={() => openSheet(<RepeatSheet chart={chart} tracker={tracker} />)}
+        style={styles.pill}
+      />
+      <Pill
+        icon={Pointer}
+        label={t('tracker.tapAnywhere')}
+        role="switch"
+        aria-checked={isTapAnywhereEnabled}
+        isActive={isTapAnywhereEnabled}
+        onPress={() => onTapAnywhereChange(!isTapAnywhereEnabled)}
+        style={styles.pill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 6 },
+  pill: { flexShrink: 1 },
+});

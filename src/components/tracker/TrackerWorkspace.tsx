@@ -1,0 +1,149 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useOpenSheet } from '@/contexts/SheetContext';
+import type { Chart } from '@/domain/chart/chart';
+import type { ChartSummary, Project } from '@/domain/library/library';
+import type { ColorRun } from '@/domain/tracking/colorRuns';
+import { useRowAnnouncement } from '@/hooks/tracker/useRowAnnouncement';
+import { useRowCounts } from '@/hooks/tracker/useRowCounts';
+import { useTracker } from '@/hooks/tracker/useTracker';
+import { useTrackerKeys } from '@/hooks/tracker/useTrackerKeys';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
+
+import { ChartPanel } from './ChartPanel';
+import { CountPanel } from './CountPanel';
+import { RowHeading } from './RowHeading';
+import { StepButtons } from './StepButtons';
+import { TapArea } from './TapArea';
+import { TrackerMenuSheet } from './TrackerMenuSheet';
+import { TrackerOptions } from './TrackerOptions';
+import { TrackerStatus } from './TrackerStatus';
+
+interface TrackerWorkspaceProps {
+  project: Project;
+  summary: ChartSummary;
+  chart: Chart;
+  nextChart: ChartSummary | undefined;
+  isTapAnywhereEnabled: boolean;
+  onTapAnywhereChange: (isEnabled: boolean) => void;
+  onOpenChart: (chartId: string) => void;
+}
+
+/** The chart and the counts keep their position in the tree in every layout, so rotation loses no state. */
+export function TrackerWorkspace({
+  project,
+  summary,
+  chart,
+  nextChart,
+  isTapAnywhereEnabled,
+  onTapAnywhereChange,
+  onOpenChart,
+}: TrackerWorkspaceProps): ReactElement {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const insets = useSafeAreaInsets();
+  const windowLayout = useWindowLayout();
+  const tracker = useTracker({ projectId: project.id, chartId: summary.id }, chart);
+  const counts = useRowCounts(chart, tracker.position.rowIndex);
+  const [selectedRun, setSelectedRun] = useState<ColorRun | null>(null);
+  useTrackerKeys(tracker.moveRow);
+  useRowAnnouncement(tracker, counts);
+
+  const hasSidePanel = windowLayout !== 'phone';
+  const handleTap = isTapAnywhereEnabled ? () => tracker.moveRow('next') : undefined;
+  const highlightedRun =
+    !isTapAnywhereEnabled && selectedRun && counts.runs.includes(selectedRun) ? selectedRun : null;
+  const heading = <RowHeading tracker={tracker} />;
+  const options = (
+    <TrackerOptions
+      chart={chart}
+      tracker={tracker}
+      isTapAnywhereEnabled={isTapAnywhereEnabled}
+      onTapAnywhereChange={onTapAnywhereChange}
+    />
+  );
+
+  return (
+    <View
+      style={[
+        styles.workspace,
+        hasSidePanel && styles.horizontal,
+        { paddingBottom: Math.max(insets.bottom, SPACING.md) },
+      ]}
+    >
+      <TapArea onTap={handleTap} style={hasSidePanel ? styles.mainPanel : styles.topPanel}>
+        <ScreenHeader
+          title={summary.name}
+          subtitle={project.name === summary.name ? t(`common.weaveTypes.${chart.weaveType}`) : project.name}
+        >
+          <IconButton
+            icon={Ellipsis}
+            label={t('common.more')}
+            onPress={() => openSheet(<TrackerMenuSheet chartName={summary.name} tracker={tracker} />)}
+          />
+        </ScreenHeader>
+        <View style={styles.chartColumn}>
+          {!hasSidePanel && heading}
+          {!hasSidePanel && options}
+          <ChartPanel
+            chartId={summary.id}
+            chart={chart}
+            position={tracker.position}
+            countDirection={counts.direction}
+            highlightedRun={highlightedRun}
+          />
+          {windowLayout === 'phoneLandscape' && options}
+        </View>
+      </TapArea>
+      <View
+        style={
+          hasSidePanel
+            ? [styles.sidePanel, windowLayout === 'tablet' && styles.tabletSidePanel]
+            : styles.bottomPanel
+        }
+      >
+        {hasSidePanel && (
+          <TapArea onTap={handleTap} style={styles.sideHeading}>
+            {heading}
+            {windowLayout === 'tablet' && options}
+          </TapArea>
+        )}
+        <CountPanel
+          counts={counts}
+          highlightedRun={highlightedRun}
+          onRunPress={(run) => setSelectedRun(run === highlightedRun ? null : run)}
+          onTap={handleTap}
+        />
+        <TapArea onTap={handleTap} style={styles.status}>
+          <TrackerStatus
+            tracker={tracker}
+            numbering={chart}
+            nextChart={nextChart}
+            onOpenChart={onOpenChart}
+          />
+        </TapArea>
+        <StepButtons tracker={tracker} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1 },
+  horizontal: { flexDirection: 'row' },
+  topPanel: { flex: 11 },
+  bottomPanel: { flex: 9 },
+  mainPanel: { flex: 1 },
+  sidePanel: { width: '50%' },
+  tabletSidePanel: { width: '42%', minWidth: 380 },
+  chartColumn: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
+  sideHeading: { paddingTop: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
+  status: { minHeight: 28, justifyContent: 'center', paddingVertical: 6, paddingHorizontal: SCREEN_MARGIN },
+});

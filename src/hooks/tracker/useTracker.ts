@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { undoPositionChange, type PositionChange } from '@/actions/tracker/positionChanges';
+import { stepRow } from '@/actions/tracker/stepRow';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import type { RowNumbering } from '@/domain/chart/rowNumbers';
+import { getDisplayedPosition, type DisplayedPosition } from '@/domain/tracking/displayedPosition';
+import type { StepDirection } from '@/domain/tracking/rowNavigation';
+import { getTrackKey, type TrackTarget } from '@/domain/tracking/trackState';
+import { EMPTY_SESSION, type WeavingSession } from '@/domain/tracking/weavingSession';
+
+export type TrackerNotice =
+  { type: 'endOfChart' } | { type: 'undo'; message: string; change: PositionChange };
+
+export interface Tracker {
+  target: TrackTarget;
+  position: DisplayedPosition;
+  session: WeavingSession;
+  /** Lasts until the position changes again. */
+  notice: TrackerNotice | null;
+  moveRow(direction: StepDirection): void;
+  offerUndo(message: string, change: PositionChange): void;
+  undoChange(change: PositionChange): void;
+}
+
+export function useTracker(target: TrackTarget, numbering: RowNumbering): Tracker {
+  const runtime = useRuntime();
+  const trackState = useStore(runtime.trackerStore, ({ trackStates }) =>
+    trackStates.get(getTrackKey(target)),
+  );
+  const [notice, setNotice] = useState<TrackerNotice | null>(null);
+  const position = getDisplayedPosition(numbering, trackState);
+  const isNoticeCurrent =
+    notice?.type === 'undo' ? notice.change.nextState === trackState : position.isLastRow;
+
+  return {
+    target,
+    position,
+    session: trackState ?? EMPTY_SESSION,
+    notice: isNoticeCurrent ? notice : null,
+    moveRow(direction) {
+      const outcome = stepRow(runtime, target, direction);
+      setNotice(outcome === 'endOfChart' ? { type: 'endOfChart' } : null);
+    },
+    offerUndo: (message, change) => setNotice({ type: 'undo', message, change }),
+    undoChange: (change) => undoPositionChange(runtime, change),
+  };
+}
