@@ -1,12 +1,13 @@
-/** react-native-web gives these two styles to a ScrollView whose `scrollEnabled` is false. */
-function isInLockedScrollView(target: EventTarget | null): boolean {
-  for (let element = target instanceof Element ? target : null; element; element = element.parentElement) {
-    const { overflowY, touchAction } = getComputedStyle(element);
-    // A gesture detector sets `touch-action` inline; a ScrollView sets it through a class.
-    if (overflowY === 'hidden' && touchAction === 'none' && !element.matches('[style*="touch-action"]'))
-      return true;
-  }
-  return false;
+/** react-native-web sets `overflow: hidden` and `touch-action: none` while `scrollEnabled` is false. */
+function isLockedScrollView(element: Element): boolean {
+  const { overflowY, touchAction } = getComputedStyle(element);
+  if (overflowY !== 'hidden') return false;
+  // A gesture detector overrides `touch-action` inline, with `auto` only when its child is a scroll view.
+  return touchAction === (element.matches('[style*="touch-action"]') ? 'auto' : 'none');
+}
+
+function isInLockedScrollView(event: Event): boolean {
+  return event.composedPath().some((target) => target instanceof Element && isLockedScrollView(target));
 }
 
 /**
@@ -17,7 +18,7 @@ export function installScrollLock(): void {
   let isClickSuppressed = false;
 
   function preventWhileLocked(event: Event): void {
-    if (event.cancelable && isInLockedScrollView(event.target)) event.preventDefault();
+    if (event.cancelable && isInLockedScrollView(event)) event.preventDefault();
   }
 
   document.addEventListener('touchmove', preventWhileLocked, { passive: false });
@@ -26,7 +27,7 @@ export function installScrollLock(): void {
   document.addEventListener(
     'pointerup',
     (event) => {
-      isClickSuppressed = isInLockedScrollView(event.target);
+      isClickSuppressed = isInLockedScrollView(event);
     },
     { capture: true },
   );

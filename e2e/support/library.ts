@@ -14,10 +14,10 @@ export async function getItemPoint(page: Page, name: string, xRatio: number, yRa
 }
 
 /** Returns the names of the items inside the viewport, in reading order. */
-export function getVisibleItemNames(page: Page): Promise<(string | null)[]> {
+export function getVisibleItemNames(page: Page): Promise<string[]> {
   return page.getByTestId('libraryItem').evaluateAll((elements) =>
     elements
-      .map((element) => ({ name: element.getAttribute('aria-label'), box: element.getBoundingClientRect() }))
+      .map((element) => ({ name: element.ariaLabel ?? '', box: element.getBoundingClientRect() }))
       .filter(({ box }) => box.bottom > 0 && box.top < window.innerHeight)
       .sort((first, second) => first.box.top - second.box.top || first.box.left - second.box.left)
       .map(({ name }) => name),
@@ -39,12 +39,21 @@ export function getDropSegment(page: Page, label: string): Locator {
   return page.getByTestId('dropBreadcrumb').getByLabel(label);
 }
 
+export async function swipeList(page: Page, start: Point, end: Point): Promise<void> {
+  // Rendering a thumbnail could delay the first move until the touch has become a long press.
+  await page
+    .getByTestId(/^thumbnail-.*-loading$/)
+    .first()
+    .waitFor({ state: 'detached' });
+  const gesture = await TouchGesture.startGesture(page, [start]);
+  await gesture.movePointers([end], 6);
+  await gesture.releasePointers();
+}
+
 export async function swipeRow(page: Page, name: string): Promise<void> {
   await getItem(page, name).scrollIntoViewIfNeeded();
   const start = await getItemPoint(page, name, 0.9, 0.5);
-  const gesture = await TouchGesture.startGesture(page, [start]);
-  await gesture.movePointers([{ x: start.x - 240, y: start.y }], 6);
-  await gesture.releasePointers();
+  await swipeList(page, start, { x: start.x - 240, y: start.y });
   await getButton(page, 'Rename').waitFor();
 }
 

@@ -37,12 +37,10 @@ export function DragPreview({
 }: DragPreviewProps): ReactElement {
   const { colors } = useTheme();
   const { sourceItem, sourceIndex, items } = drag;
-  const { layout, cellPadding, coverWidth, coverHeight } = metrics;
-  const padding = layout === 'grid' ? 0 : cellPadding;
-  const width = layout === 'grid' ? coverWidth : ROW_PREVIEW_WIDTH;
+  const { layout, cellPadding: padding, coverWidth, coverHeight } = metrics;
+  const width = layout === 'grid' ? metrics.cellWidth : ROW_PREVIEW_WIDTH;
   const height = coverHeight + 2 * padding;
-  const sourceLeft = cellPadding - padding;
-  const sourceTop = layout === 'grid' ? cellPadding : (metrics.cellHeight - height) / 2;
+  const sourceTop = layout === 'grid' ? 0 : (metrics.cellHeight - height) / 2;
   const travelScale = TRAVEL_SCALES[layout];
 
   const animatedStyle = useAnimatedStyle(() => {
@@ -58,7 +56,7 @@ export function DragPreview({
     return {
       opacity: lift,
       transform: [
-        { translateX: interpolate(travel, [0, 1], [cellOrigin.x + sourceLeft, centerX - width / 2]) },
+        { translateX: interpolate(travel, [0, 1], [cellOrigin.x, centerX - width / 2]) },
         { translateY: interpolate(travel, [0, 1], [cellOrigin.y + sourceTop, centerY - height / 2]) },
         {
           scale:
@@ -106,7 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.card + 4,
     boxShadow: SHADOWS.floating,
     pointerEvents: 'none',
   },

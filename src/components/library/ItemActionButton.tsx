@@ -34,7 +34,7 @@ export function ItemActionButton({ name, disabled, onPress }: ItemActionButtonPr
       style={[styles.button, { backgroundColor }]}
     >
       <Icon size={20} color={colors[foreground]} />
-      <AppText variant="footnote" color={foreground} isCompact adjustsFontSizeToFit>
+      <AppText variant="footnote" color={foreground} isCompact adjustsFontSizeToFit style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    borderRadius: RADIUS.card,
+    borderRadius: RADIUS.medium,
   },
+  label: { fontSize: 11.5, letterSpacing: -0.3 },
 });

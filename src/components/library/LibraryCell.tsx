@@ -110,6 +110,7 @@ export function LibraryCell({
             item={item}
             isDamaged={isDamaged}
             isEnabled={isSelected === undefined}
+            rowWidth={metrics.cellWidth}
             gestureStore={gestureStore}
           >
             <ItemRow {...contentProps} />

@@ -38,9 +38,12 @@ export function LibraryList({ view }: { view: LibraryView }): ReactElement {
   const scrollViewRef = useDragAutoScroll(geometry, scrollOffset, motion, drag !== null);
   const sharedValues = useMemo(() => ({ scrollOffset }), [scrollOffset]);
   const cellProps = useMemo(() => ({ view, metrics, gestureStore }), [view, metrics, gestureStore]);
+  // The touch belongs to the source cell's view, so that cell stays mounted when it scrolls away.
+  const alwaysRender = useMemo(() => ({ keys: drag ? [drag.sourceItem.id] : [] }), [drag]);
 
   const listHeader = (
     <View
+      testID="libraryListHeader"
       onLayout={handleListHeaderLayout}
       style={{ paddingTop: geometry.headerHeight, paddingHorizontal: metrics.cellPadding }}
     >
@@ -65,6 +68,7 @@ export function LibraryList({ view }: { view: LibraryView }): ReactElement {
             estimatedItemSize={metrics.cellHeight}
             getFixedItemSize={() => metrics.cellHeight}
             itemLayoutAnimation={view.isSearching ? undefined : REORDER_TRANSITION}
+            alwaysRender={alwaysRender}
             initialScrollOffset={view.initialScrollOffset}
             maintainVisibleContentPosition={false}
             recycleItems={false}

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useStore } from 'zustand';
 
+import { ItemCover } from '@/components/thumbnails/ItemCover';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { LibraryItem } from '@/domain/library/library';
+import { TILE_HEIGHT_RATIO } from '@/domain/thumbnails/thumbnail';
 import type { ListGestureStore } from '@/stores/listGestureStore';
 import { SPACING } from '@/theme/layout';
 
+import { ACTION_BUTTON_HEIGHT } from './ItemActionButton';
 import { isSwipeAction, SwipeActions } from './SwipeActions';
 import { getActionNames } from './useItemActions';
 
@@ -15,15 +18,18 @@ interface SwipeableRowProps extends PropsWithChildren {
   item: LibraryItem;
   isDamaged: boolean;
   isEnabled: boolean;
+  rowWidth: number;
   gestureStore: ListGestureStore;
 }
 
-const ACTION_WIDTH = 62;
+const ACTION_WIDTH = 65;
+const COVER_WIDTH = ACTION_BUTTON_HEIGHT / TILE_HEIGHT_RATIO;
 
 export function SwipeableRow({
   item,
   isDamaged,
   isEnabled,
+  rowWidth,
   gestureStore,
   children,
 }: SwipeableRowProps): ReactElement {
@@ -32,7 +38,8 @@ export function SwipeableRow({
   // A closed row mounts no buttons: they would slow scrolling, and a screen reader would find them.
   const [isRevealed, setIsRevealed] = useState(false);
   const isLatestSwipe = useStore(gestureStore, ({ swipedItemId }) => swipedItemId === item.id);
-  const actionsWidth = getActionNames(item, isDamaged).filter(isSwipeAction).length * ACTION_WIDTH;
+  const actionCount = getActionNames(item, isDamaged).filter(isSwipeAction).length;
+  const actionsWidth = Math.min(rowWidth, 2 * SPACING.sm + COVER_WIDTH + actionCount * ACTION_WIDTH);
 
   useEffect(() => {
     if (isRevealed && !(isLatestSwipe && isEnabled)) swipeableRef.current?.close();
@@ -54,6 +61,8 @@ export function SwipeableRow({
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={(_progress, _translation, { close }) => (
         <View style={[styles.actions, { width: actionsWidth }]}>
+          {/* The row's own cover and name have left the screen. */}
+          {isRevealed && <ItemCover item={item} width={COVER_WIDTH} />}
           {isRevealed && <SwipeActions item={item} onActionPress={close} />}
         </View>
       )}
@@ -65,5 +74,5 @@ export function SwipeableRow({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
 });

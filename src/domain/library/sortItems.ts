@@ -1,25 +1,24 @@
+import { groupByKey } from './groupByKey';
 import type { Library, LibraryItem } from './library';
-import { memoizeByIdentity } from './memoizeByIdentity';
 import type { SortOrder } from './sortOrder';
 import { countCharts } from './tree';
 
-type SortValue = number | string;
-type ValueSortKey = Exclude<SortOrder['key'], 'manual' | 'name'>;
+type NumericSortKey = Exclude<SortOrder['key'], 'manual' | 'name'>;
 
 const compareNames = new Intl.Collator(undefined, { numeric: true }).compare;
 
-const sortByName = memoizeByIdentity((items: readonly LibraryItem[]): readonly LibraryItem[] =>
-  [...items].sort((first, second) => compareNames(first.name, second.name)),
-);
+function sortByName(items: readonly LibraryItem[]): LibraryItem[] {
+  return [...items].sort((first, second) => compareNames(first.name, second.name));
+}
 
-function getSortValue(library: Library, item: LibraryItem, key: ValueSortKey): SortValue | undefined {
+function getSortValue(library: Library, item: LibraryItem, key: NumericSortKey): number | undefined {
   switch (key) {
     case 'width':
     case 'height':
       return item.kind === 'chart' ? item[key] : undefined;
     case 'createdAt':
     case 'updatedAt':
-      return item[key];
+      return Date.parse(item[key]);
     case 'chartCount':
       return countCharts(library, item);
   }
@@ -35,21 +34,14 @@ export function sortItems(
   { key, direction }: SortOrder,
 ): readonly LibraryItem[] {
   if (key === 'manual') return items;
-  const itemsByName = sortByName(items);
-  if (key === 'name') return direction === 'ascending' ? itemsByName : [...itemsByName].reverse();
+  if (key === 'name') return direction === 'ascending' ? sortByName(items) : sortByName(items).reverse();
 
-  const entries: { item: LibraryItem; value: SortValue }[] = [];
-  const itemsWithoutValue: LibraryItem[] = [];
-  for (const item of itemsByName) {
-    const value = getSortValue(library, item, key);
-    if (value === undefined) itemsWithoutValue.push(item);
-    else entries.push({ item, value });
-  }
-
+  // Collation is the slow comparison, so grouping limits it to the items that tie.
   const sign = direction === 'ascending' ? 1 : -1;
-  entries.sort((first, second) => {
-    if (first.value === second.value) return 0;
-    return first.value > second.value ? sign : -sign;
+  const itemsByRank = groupByKey(items, (item) => {
+    const value = getSortValue(library, item, key);
+    return value === undefined ? Infinity : sign * value;
   });
-  return entries.map(({ item }) => item).concat(itemsWithoutValue);
+  const ranks = Array.from(Float64Array.from(itemsByRank.keys()).sort());
+  return ranks.flatMap((rank) => sortByName(itemsByRank.get(rank) ?? []));
 }

@@ -1,3 +1,4 @@
+import { groupByKey } from './groupByKey';
 import { findFolder, getParentId, type Folder, type Library, type LibraryItem } from './library';
 import { memoizeByIdentity } from './memoizeByIdentity';
 
@@ -9,13 +10,7 @@ function compareManualOrder(first: LibraryItem, second: LibraryItem): number {
 }
 
 const getChildIndex = memoizeByIdentity((library: Library) => {
-  const childrenByFolderId = new Map<string | null, LibraryItem[]>();
-  for (const item of library.values()) {
-    const folderId = getParentId(item);
-    const children = childrenByFolderId.get(folderId);
-    if (children) children.push(item);
-    else childrenByFolderId.set(folderId, [item]);
-  }
+  const childrenByFolderId = groupByKey(library.values(), getParentId);
   for (const children of childrenByFolderId.values()) children.sort(compareManualOrder);
   return childrenByFolderId;
 });
