@@ -6,7 +6,7 @@ export interface SheetEntry {
   element: ReactElement;
   /** True during the closing animation. */
   isClosing: boolean;
-  /** The points that the sheet covers from the window's bottom edge; 0 if it is docked at the side. */
+  /** The points that the sheet covers from the window's bottom edge; 0 if it fills one side instead. */
   coveredHeight: number;
 }
 

@@ -18,8 +18,8 @@ interface BannerProps {
   icon: LucideIcon;
   title?: string;
   message?: string;
-  /** Truncates `message`, for one that ends in an item's name. */
-  messageLineCount?: number;
+  /** Limits the title and the message to one line each, with limited scaling. */
+  isCompact?: boolean;
   tone?: Tone;
   action?: BannerAction;
   trailing?: ReactNode;
@@ -32,7 +32,7 @@ export function Banner({
   icon: Icon,
   title,
   message,
-  messageLineCount,
+  isCompact = false,
   tone = 'accent',
   action,
   trailing,
@@ -47,12 +47,12 @@ export function Banner({
       <Icon size={18} color={colors[tone]} />
       <View style={styles.text}>
         {title !== undefined && (
-          <AppText variant="label" color={isFloating ? 'textPrimary' : tone}>
+          <AppText variant="label" color={isFloating ? 'textPrimary' : tone} isCompact={isCompact}>
             {title}
           </AppText>
         )}
         {message !== undefined && (
-          <AppText variant="caption" weight="medium" numberOfLines={messageLineCount}>
+          <AppText variant="caption" weight="medium" isCompact={isCompact}>
             {message}
           </AppText>
         )}

@@ -47,7 +47,8 @@ export function SheetFrame({
   );
 
   const height = Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
-  const coveredHeight = isDocked ? 0 : height;
+  // Content can scroll clear of a short docked sheet, but can only be seen beside a tall one.
+  const coveredHeight = isDocked && height > maxHeight / 2 ? 0 : height;
   const maxBackdropOpacity = isBackdropTransparent ? 0 : 0.45;
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
