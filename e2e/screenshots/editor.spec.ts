@@ -1,8 +1,22 @@
+import type { Page } from '@playwright/test';
+
 import { captureScreenshot, getButton, launchApp, tapButton } from '../support/app';
 import { dragAcrossCells } from '../support/chartCanvas';
 import { test } from '../support/fixtures';
 
 const DIAMOND_PATH_SIZE = { width: 21, height: 48 };
+
+async function selectMotif(page: Page): Promise<void> {
+  await launchApp(page, 'examples');
+  await tapButton(page, 'Diamond path');
+  await page.getByRole('radio', { name: 'Select' }).tap();
+  await dragAcrossCells(
+    page,
+    DIAMOND_PATH_SIZE,
+    { rowIndex: 2, columnIndex: 5 },
+    { rowIndex: 4, columnIndex: 15 },
+  );
+}
 
 test('editor, menu and lock', async ({ page }) => {
   await launchApp(page, 'examples');
@@ -20,17 +34,9 @@ test('editor, menu and lock', async ({ page }) => {
 });
 
 test('selection, nudge and duplicate', async ({ page }) => {
-  await launchApp(page, 'examples');
-  await tapButton(page, 'Diamond path');
-  await page.getByRole('radio', { name: 'Select' }).tap();
-  await dragAcrossCells(
-    page,
-    DIAMOND_PATH_SIZE,
-    { rowIndex: 1, columnIndex: 5 },
-    { rowIndex: 5, columnIndex: 15 },
-  );
+  await selectMotif(page);
   await captureScreenshot(page, 'editor-selection');
-  await tapButton(page, 'Nudge up');
+  while (await getButton(page, 'Nudge up').isEnabled()) await tapButton(page, 'Nudge up');
   await captureScreenshot(page, 'editor-selection-at-edge');
   await tapButton(page, 'Wrap at edges');
   await tapButton(page, 'Nudge up');
@@ -39,22 +45,14 @@ test('selection, nudge and duplicate', async ({ page }) => {
 });
 
 test('clipped duplicate', async ({ page }) => {
-  await launchApp(page, 'examples');
-  await tapButton(page, 'Diamond path');
-  await page.getByRole('radio', { name: 'Select' }).tap();
-  await dragAcrossCells(
-    page,
-    DIAMOND_PATH_SIZE,
-    { rowIndex: 0, columnIndex: 5 },
-    { rowIndex: 1, columnIndex: 15 },
-  );
+  await selectMotif(page);
   await tapButton(page, 'Duplicate motif');
   await captureScreenshot(page, 'editor-duplicate');
   await dragAcrossCells(
     page,
     DIAMOND_PATH_SIZE,
-    { rowIndex: 2, columnIndex: 6 },
-    { rowIndex: 3, columnIndex: 14 },
+    { rowIndex: 6, columnIndex: 6 },
+    { rowIndex: 6, columnIndex: 14 },
   );
   await captureScreenshot(page, 'editor-duplicate-clipped');
   await tapButton(page, 'Paste');
@@ -79,4 +77,10 @@ test('damaged chart', async ({ page }) => {
   await tapButton(page, 'River pebbles');
   await getButton(page, 'Try again').waitFor();
   await captureScreenshot(page, 'editor-failed');
+});
+
+test('loading chart', async ({ page }) => {
+  await launchApp(page, 'chart-loading');
+  await tapButton(page, 'River pebbles');
+  await captureScreenshot(page, 'editor-loading');
 });

@@ -66,6 +66,17 @@ test('the history resets when the chart closes', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
+test('the history survives a visit to the Tracker', async () => {
+  const storedChart = await renderEditor(chart);
+  await tapCell(chart, FIRST_CELL);
+  await pressButton('Weave');
+  await pressButton('Back');
+
+  await pressButton('Undo');
+
+  expect(await readStoredRows(storedChart)).toEqual(BLANK_ROWS);
+});
+
 test('a chart that failed to load opens after Try again', async () => {
   const { services, chartId } = await storeTestChart(chart);
   const readFailure = rejectFileReads(services.documentFileStore, getChartPath(chartId));

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +9,7 @@ import { EditorNotice } from '@/components/editor/EditorNotice';
 import { EditorSkeleton } from '@/components/editor/EditorSkeleton';
 import { SidePanel } from '@/components/editor/SidePanel';
 import { ToolRail } from '@/components/editor/ToolRail';
-import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { ChartErrorScreen } from '@/components/ui/ChartErrorScreen';
 import { Screen } from '@/components/ui/Screen';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useChartDetails } from '@/hooks/useChartDetails';
@@ -20,23 +19,13 @@ import type { ScreenProps } from '@/types/navigation';
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
   const { chartId } = route.params;
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const layout = useWindowLayout();
   const details = useChartDetails(chartId);
   const { status, reloadChart } = useEditorSession(chartId);
 
-  if (!details || status === 'failed') {
-    return (
-      <ErrorScreen
-        title={t('common.chartError.title')}
-        message={t('common.chartError.message')}
-        hasBackButton
-        onRetry={reloadChart}
-      />
-    );
-  }
+  if (!details || status === 'failed') return <ChartErrorScreen onRetry={reloadChart} />;
   if (status === 'loading') return <EditorSkeleton chartName={details.name} />;
 
   const isLocked = details.locked;

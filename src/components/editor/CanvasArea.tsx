@@ -15,13 +15,16 @@ interface CanvasAreaProps {
   safeAreaInset: number;
 }
 
+/** Keeps the corner handle of a selection above the controls. */
+const HANDLE_CLEARANCE = SPACING.md;
+
 /** The chart and the controls over it. The chart can always be scrolled clear of them. */
 export function CanvasArea({ isLocked, safeAreaInset }: CanvasAreaProps): ReactElement {
   const openSheet = useOpenSheet();
   // Only the height is state, so the first layout of the empty controls causes no render.
   const [controlsHeight, setControlsHeight] = useState(0);
   const controlsOffset = Math.max(safeAreaInset, SPACING.md);
-  const bottomInset = controlsHeight > 0 ? controlsOffset + controlsHeight : safeAreaInset;
+  const bottomInset = controlsHeight > 0 ? controlsOffset + controlsHeight + HANDLE_CLEARANCE : safeAreaInset;
 
   const openLineActions = useCallback(
     (axis: Axis, range: IndexRange) => {

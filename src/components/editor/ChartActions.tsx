@@ -27,12 +27,13 @@ interface ChartActionsProps {
 }
 
 const PILL_ROW_MIN_WIDTH = 390;
+const NARROW_PILL_ROW_MIN_WIDTH = 300;
 
 function getVariant(layout: WindowLayout, { width, fontScale }: ScaledSize): ChartActionVariant {
   const scaledWidth = width / Math.min(fontScale, MAX_CONTROL_FONT_SCALE);
-  if (layout === 'phone') return scaledWidth >= PILL_ROW_MIN_WIDTH ? 'pill' : 'narrowPill';
-  if (scaledWidth < WIDE_LAYOUT_MIN_WIDTH) return 'icon';
-  return layout === 'tablet' ? 'pill' : 'narrowPill';
+  const labelMinWidth = layout === 'phone' ? NARROW_PILL_ROW_MIN_WIDTH : WIDE_LAYOUT_MIN_WIDTH;
+  if (scaledWidth < labelMinWidth) return 'icon';
+  return layout === 'phoneLandscape' || scaledWidth < PILL_ROW_MIN_WIDTH ? 'narrowPill' : 'pill';
 }
 
 /** Woven, Guidelines, Combine and Lock: a row of their own on a phone, else part of the header. */

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   surfaceIcons: { flexDirection: 'row', gap: SPACING.sm },
   // The margin cancels the header's gaps, which buttons without a background do not need.
   plainIcons: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
-  weaveButton: { paddingHorizontal: 14 },
+  weaveButton: { paddingHorizontal: SPACING.md },
   wideWeaveButton: { paddingHorizontal: SPACING.xl, borderRadius: RADIUS.card },
   actionScroller: { flexGrow: 0, flexShrink: 0 },
   actionRow: { gap: 6, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },

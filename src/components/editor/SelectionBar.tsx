@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { fillSelection, startPaste } from '@/actions/editor/selectionActions';
 import { useRuntime } from '@/contexts/RuntimeContext';
@@ -15,16 +15,21 @@ import { SelectionButton } from './SelectionButton';
 import { SelectionOptionsCard } from './SelectionOptionsCard';
 import { SelectionStatus } from './SelectionStatus';
 
+/** In a window whose longer side is below this, More hides the status to leave room for the chart. */
+const SMALL_WINDOW_LENGTH = 700;
+
 export function SelectionBar(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [isExpanded, setIsExpanded] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const isStatusHidden = isExpanded && Math.max(width, height) < SMALL_WINDOW_LENGTH;
 
   return (
     <>
       {isExpanded && <SelectionOptionsCard />}
       <FloatingCard>
-        <SelectionStatus canOfferWrap={!isExpanded} />
+        {!isStatusHidden && <SelectionStatus canOfferWrap={!isExpanded} />}
         <View style={styles.actions}>
           <SelectionButton
             icon={PaintBucket}

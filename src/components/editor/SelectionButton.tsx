@@ -21,11 +21,16 @@ export function SelectionButton({
 }: SelectionButtonProps): ReactElement {
   const { colors } = useTheme();
   const foreground = isActive ? 'accent' : 'textPrimary';
+  const canLabelWrap = label.includes(' ');
 
   return (
-    <Touchable aria-label={label} style={styles.button} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, canLabelWrap && styles.shrinkable]}
+      {...touchableProps}
+    >
       <Icon size={22} color={colors[foreground]} />
-      <AppText variant="footnote" color={foreground} isCompact adjustsFontSizeToFit>
+      <AppText variant="footnote" color={foreground} isCompact numberOfLines={2} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -35,11 +40,12 @@ export function SelectionButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,
     paddingVertical: SPACING.sm,
   },
+  shrinkable: { flexShrink: 1 },
+  label: { textAlign: 'center' },
 });

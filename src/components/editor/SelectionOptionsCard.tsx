@@ -63,6 +63,6 @@ export function SelectionOptionsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   options: { flexGrow: 1, flexBasis: 256, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  stepControl: { flexGrow: 2, flexBasis: 164 },
+  stepControl: { flexGrow: 2, flexBasis: 162, marginLeft: 2, marginVertical: 6 },
   actions: { flexGrow: 1, flexBasis: 324, flexDirection: 'row' },
 });

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ColorSheet } from '@/components/chartTools/ColorSheet';
-import { EditorWovenPanel } from '@/components/woven/EditorWovenPanel';
 import { useOpenSheet } from '@/contexts/SheetContext';
 import { useTheme } from '@/contexts/ThemeContext';
-import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
+import { SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
 import { HistoryButton } from './HistoryButton';
 import { PaletteStrip } from './PaletteStrip';
 import { SidePanelHeading } from './SidePanelHeading';
 import { ToolModeControl } from './ToolModeControl';
+import { WovenPreview } from './WovenPreview';
 
 interface SidePanelProps {
   chartId: string;
@@ -49,9 +49,7 @@ export function SidePanel({ chartId, isLocked }: SidePanelProps): ReactElement {
         actionAccessibilityLabel={t('editor.openWovenLabel')}
         onActionPress={() => navigation.navigate('WovenView', { chartId })}
       />
-      <View style={[styles.wovenView, { backgroundColor: colors.surface }]}>
-        <EditorWovenPanel />
-      </View>
+      <WovenPreview />
     </View>
   );
 }
@@ -61,5 +59,4 @@ const styles = StyleSheet.create({
   historyRow: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md, marginBottom: SPACING.xs },
   // Three and a half lines of swatches, so that a longer palette visibly scrolls.
   palette: { flexGrow: 0, maxHeight: 174, marginBottom: SPACING.xs },
-  wovenView: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
 });

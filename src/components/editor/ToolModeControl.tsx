@@ -3,7 +3,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { setToolMode } from '@/actions/editor/toolActions';
@@ -26,9 +26,13 @@ const TOOLS = [
   { value: 'select', icon: SquareDashed },
 ] as const;
 
+/** Larger labels need the whole width of their segments. */
+const MAX_FONT_SCALE_WITH_ICONS = 1.1;
+
 export function ToolModeControl({ disabled, isVertical = false, style }: ToolModeControlProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const runtime = useRuntime();
   const toolMode = useStore(runtime.editorStore, (state) => state.toolMode);
   const options = TOOLS.map((tool) => ({ ...tool, label: t(`editor.tools.${tool.value}`) }));
@@ -37,7 +41,11 @@ export function ToolModeControl({ disabled, isVertical = false, style }: ToolMod
     return (
       <SegmentedControl
         label={t('editor.tools.label')}
-        options={options}
+        options={
+          fontScale > MAX_FONT_SCALE_WITH_ICONS
+            ? options.map(({ value, label }) => ({ value, label }))
+            : options
+        }
         value={toolMode}
         onChange={(value) => setToolMode(runtime, value)}
         disabled={disabled}
