@@ -4,7 +4,7 @@ import { unzipSync } from 'fflate';
 import { getChartPath } from '@/storage/storagePaths';
 import { createMemoryServices, type MemoryServices } from '@dev/memory/memoryServices';
 import { seedStorage } from '@dev/scenarios/seedStorage';
-import { advanceTime, pressButton, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
 import { addChartFromRows } from '@dev/testing/storageHelpers';
 
 let services: MemoryServices;
@@ -35,6 +35,19 @@ test('Create backup shares one zip of the library', async () => {
     'Fern.bandchart',
     'manifest.json',
   ]);
+});
+
+test('Export backup in multi-select shares only the selection', async () => {
+  await storeCharts(['Fern', 'Hearts']);
+  await renderApp(services);
+  await pressButton('Select items');
+  await pressControl('checkbox', 'Hearts');
+
+  await pressButton('Export backup');
+  await pressButton('Create backup');
+
+  const bytes = services.cacheFileStore.getBytes(services.shareService.shareRequests[0].uri);
+  expect(Object.keys(unzipSync(bytes))).toEqual(['Hearts.bandchart', 'manifest.json']);
 });
 
 test('a damaged chart is named before the backup is shared', async () => {

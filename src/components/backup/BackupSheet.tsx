@@ -1,17 +1,14 @@
-import Archive from 'lucide-react-native/icons/archive';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportBackup, getBackupContents, type BackupFile } from '@/actions/backup/exportBackup';
 import { useFileSharing } from '@/components/sharing/useFileSharing';
 import { describeProblem } from '@/components/storage/describeProblem';
+import { FailureBanner } from '@/components/storage/FailureBanner';
 import { TaskProgress } from '@/components/storage/TaskProgress';
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ControlRow } from '@/components/ui/ControlRow';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet } from '@/contexts/SheetContext';
@@ -33,6 +30,8 @@ export function BackupSheet({ itemIds }: { itemIds?: readonly string[] }): React
   const { state, startTask, abortTask } = useLongTask<BackupFile>();
   const title = itemIds ? t('backup.title') : t('backup.titleAll');
   const { library } = state.status === 'done' ? state.result.contents : contents;
+  const hasWarning =
+    state.status === 'failed' || (state.status === 'done' && state.result.skippedCharts.length > 0);
 
   async function createBackup(): Promise<void> {
     const file = await startTask((options) => exportBackup(runtime, contents, options));
@@ -55,34 +54,24 @@ export function BackupSheet({ itemIds }: { itemIds?: readonly string[] }): React
     return <Button label={t('backup.create')} onPress={() => void createBackup()} />;
   }
 
-  if (library.size === 0) {
-    return (
-      <Sheet title={title}>
-        <EmptyState icon={Archive} title={t('backup.empty.title')} message={t('backup.empty.message')} />
-      </Sheet>
-    );
-  }
-
   return (
     <Sheet
       title={title}
       footer={renderFooter()}
       onDismissRequest={state.status === 'running' ? abortTask : undefined}
     >
-      {windowLayout !== 'phoneLandscape' && <BackupCovers library={library} />}
-      <ItemCounts library={library} />
+      {windowLayout !== 'phoneLandscape' && !hasWarning && <BackupCovers library={library} />}
       {(state.status === 'idle' || state.status === 'running') && (
         <AppText color="textMuted">{t('backup.description')}</AppText>
       )}
       {state.status === 'done' && <BackupResult file={state.result} />}
       {state.status === 'failed' && (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
+        <FailureBanner
           title={t('backup.failed.title')}
           message={state.problem ? describeProblem(t, state.problem) : t('backup.failed.message')}
         />
       )}
+      <ItemCounts library={library} />
     </Sheet>
   );
 }

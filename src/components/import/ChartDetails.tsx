@@ -5,22 +5,23 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinDetails } from '@/components/library/itemText';
 import { ChartPreview } from '@/components/thumbnails/ChartPreview';
 import { AppText } from '@/components/ui/AppText';
-import { Section } from '@/components/ui/Section';
 import { Swatch } from '@/components/ui/Swatch';
+import { useTheme } from '@/contexts/ThemeContext';
 import { getColorName } from '@/domain/chart/colorName';
 import { getDisplayedPaletteIndices } from '@/domain/chart/displayedColors';
 import type { NamedChart } from '@/domain/formats/chartJson';
-import { SPACING } from '@/theme/layout';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { RADIUS, SPACING } from '@/theme/layout';
 
-const STACKED_LAYOUT_MIN_HEIGHT = 760;
 const STACKED_PREVIEW_HEIGHT_RATIO = 0.27;
-const INLINE_PREVIEW_WIDTH = 114;
+const INLINE_PREVIEW_WIDTH = 150;
 
 /** The preview, name, size and colors of a single imported chart. */
 export function ChartDetails({ name, chart }: NamedChart): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const windowHeight = useWindowDimensions().height;
-  const isStacked = windowHeight >= STACKED_LAYOUT_MIN_HEIGHT;
+  const isStacked = useWindowLayout() !== 'phoneLandscape';
   const previewWidth = isStacked
     ? Math.round(windowHeight * STACKED_PREVIEW_HEIGHT_RATIO)
     : INLINE_PREVIEW_WIDTH;
@@ -35,7 +36,7 @@ export function ChartDetails({ name, chart }: NamedChart): ReactElement {
   ];
 
   return (
-    <Section cardStyle={isStacked ? styles.stackedCard : styles.inlineCard}>
+    <View style={[styles.card, !isStacked && styles.inlineCard, { backgroundColor: colors.surface }]}>
       <ChartPreview chart={chart} width={previewWidth} />
       <View style={isStacked ? styles.stackedText : styles.inlineText}>
         <AppText
@@ -59,13 +60,20 @@ export function ChartDetails({ name, chart }: NamedChart): ReactElement {
           ))}
         </View>
       </View>
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stackedCard: { alignItems: 'center', gap: SPACING.lg, paddingVertical: SPACING.xl },
-  inlineCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+  },
+  inlineCard: { flexDirection: 'row' },
   stackedText: { alignSelf: 'stretch', gap: 2 },
   inlineText: { flex: 1, gap: 2 },
   centeredText: { textAlign: 'center' },

@@ -15,13 +15,12 @@ interface ChartPreviewGridProps {
   totalCount: number;
 }
 
-const SINGLE_ROW_MIN_WIDTH = 560;
+const COLUMN_COUNT = 3;
 
 export function ChartPreviewGrid({ title, charts, totalCount }: ChartPreviewGridProps): ReactElement {
   const { t } = useTranslation();
   const { size, onLayout } = useLayoutSize();
-  const columnCount = size.width >= SINGLE_ROW_MIN_WIDTH ? 6 : 3;
-  const tileWidth = Math.max(0, Math.floor((size.width - SPACING.md * (columnCount - 1)) / columnCount));
+  const tileWidth = Math.max(0, Math.floor((size.width - SPACING.md * (COLUMN_COUNT - 1)) / COLUMN_COUNT));
 
   return (
     <View onLayout={onLayout} style={styles.grid}>

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -7,8 +6,8 @@ import { useStore } from 'zustand';
 import { importItems } from '@/actions/import/importItems';
 import type { ImportPreview } from '@/actions/import/readImportPreview';
 import { ItemCounts } from '@/components/backup/ItemCounts';
+import { FailureBanner } from '@/components/storage/FailureBanner';
 import { TaskProgress } from '@/components/storage/TaskProgress';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { findImportRefusal, getNumberedNames } from '@/domain/import/importedItems';
@@ -67,12 +66,10 @@ export function ImportForm({ plan, charts, sourceName, onImported }: ImportFormP
     return <ImportRefusal files={[{ fileName: sourceName, problem: state.problem }]} />;
   }
 
-  const footer = (
+  const fields = (
     <>
       {state.status === 'failed' && (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
+        <FailureBanner
           title={t('storage.import.failed.title')}
           message={t('storage.import.failed.message')}
         />
@@ -84,35 +81,29 @@ export function ImportForm({ plan, charts, sourceName, onImported }: ImportFormP
         onChange={setChosenFolderId}
       />
       {isTooDeep && (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
+        <FailureBanner
           title={t('library.refusals.tooDeep.title', { max: MAX_FOLDER_DEPTH })}
           message={t('library.refusals.tooDeep.message')}
         />
       )}
-      {state.status === 'running' ? (
-        <TaskProgress label={t('storage.import.importing')} progress={state.progress} onCancel={abortTask} />
-      ) : (
-        <Button
-          label={
-            isBackup
-              ? t('storage.import.confirmBackup')
-              : t('storage.import.confirmCharts', { count: chartCount })
-          }
-          disabled={isTooDeep || hasStarted}
-          onPress={() => void startImport()}
-        />
-      )}
     </>
   );
+  const confirmLabel = isBackup
+    ? t('storage.import.confirmBackup')
+    : t('storage.import.confirmCharts', { count: chartCount });
+  const footer =
+    state.status === 'running' ? (
+      <TaskProgress label={t('storage.import.importing')} progress={state.progress} onCancel={abortTask} />
+    ) : (
+      <Button label={confirmLabel} disabled={isTooDeep || hasStarted} onPress={() => void startImport()} />
+    );
   const subtitle =
     plan.backupTimes.length === 1
       ? t('storage.import.backupDate', { date: dayjs(plan.backupTimes[0]).format('MMM D, YYYY') })
       : sourceName;
 
   return (
-    <ImportLayout subtitle={subtitle} footer={footer}>
+    <ImportLayout subtitle={subtitle} fields={fields} footer={footer}>
       {plan.rejectedFiles.length > 0 && <RejectedFileList files={plan.rejectedFiles} />}
       {isBackup && <ItemCounts library={plan.library} />}
       {chartCount === 1 ? (

@@ -57,12 +57,12 @@ export function ImportRequestView({
       footer={<TaskProgress label={t('storage.import.reading')} progress={progress} onCancel={onCancel} />}
     >
       <Skeleton style={styles.previewSkeleton} />
-      <Skeleton style={styles.textSkeleton} />
+      <Skeleton style={styles.destinationSkeleton} />
     </ImportLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  previewSkeleton: { flex: 1, maxHeight: 380, borderRadius: RADIUS.card },
-  textSkeleton: { width: '55%', height: 24, alignSelf: 'center' },
+  previewSkeleton: { flex: 1, borderRadius: RADIUS.card },
+  destinationSkeleton: { height: 64, borderRadius: RADIUS.card },
 });

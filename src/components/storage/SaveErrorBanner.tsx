@@ -1,14 +1,14 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { flushSaves } from '@/actions/storage/flushSaves';
-import { Banner } from '@/components/ui/Banner';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { MAX_CONTENT_WIDTH } from '@/theme/layout';
+
+import { FailureBanner } from './FailureBanner';
 
 /** Takes its own space under the screens, so that it can stay without covering a control. */
 export function SaveErrorBanner(): ReactElement {
@@ -18,15 +18,9 @@ export function SaveErrorBanner(): ReactElement {
   const insets = useSafeAreaInsets();
   const insetStyle = { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(t('storage.saveError.title'));
-  }, [t]);
-
   return (
-    <View role="alert" style={[{ backgroundColor: colors.dangerSurface }, insetStyle]}>
-      <Banner
-        icon={TriangleAlert}
-        tone="danger"
+    <View style={[{ backgroundColor: colors.dangerSurface }, insetStyle]}>
+      <FailureBanner
         title={t('storage.saveError.title')}
         message={t('storage.saveError.message')}
         action={{ label: t('common.tryAgain'), onPress: () => void flushSaves(runtime) }}
