@@ -26,7 +26,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>): ReactElement {
   const { status, reloadChart } = useEditorSession(chartId);
 
   if (!details || status === 'failed') return <ChartErrorScreen onRetry={reloadChart} />;
-  if (status === 'loading') return <EditorSkeleton chartName={details.name} />;
+  if (status === 'loading') return <EditorSkeleton chartName={details.name} layout={layout} />;
 
   const isLocked = details.locked;
   const isPhone = layout === 'phone';

@@ -24,10 +24,20 @@ test.beforeEach(async ({ page }) => {
   await tapCell(page, CHART_SIZE, { rowIndex: 4, columnIndex: 0 });
   await page.getByRole('radio', { name: 'Color 3' }).tap();
   await tapCell(page, CHART_SIZE, { rowIndex: 1, columnIndex: 0 });
-  await dragAlongHeader(page, CHART_SIZE, 'row', 2, 4);
+});
+
+test('acceptance check 4: lock', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Lock' }).tap();
+
+  await tapCell(page, CHART_SIZE, { rowIndex: 0, columnIndex: 0 });
+
+  await expect(page.getByText('Chart locked')).toBeVisible();
+  await expect.poll(() => readFirstColumn(page)).toEqual(INITIAL_COLORS);
 });
 
 test('acceptance check 6: nudge', async ({ page }) => {
+  await dragAlongHeader(page, CHART_SIZE, 'row', 2, 4);
+
   await tapButton(page, 'Nudge up');
 
   await expect(page.getByText('Rows 2–4 · Columns 1–20')).toBeVisible();
@@ -35,6 +45,7 @@ test('acceptance check 6: nudge', async ({ page }) => {
 });
 
 test('holding Nudge up repeats to the edge, and one Undo reverts the hold', async ({ page }) => {
+  await dragAlongHeader(page, CHART_SIZE, 'row', 2, 4);
   const gesture = await TouchGesture.startGesture(page, [await getCenter(getButton(page, 'Nudge up'))]);
   await expect(page.getByText('Rows 1–3 · Columns 1–20')).toBeVisible();
   await gesture.releasePointers();
