@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PrintSheet } from '@/components/printing/PrintSheet';
-import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { ChartErrorScreen } from '@/components/ui/ChartErrorScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeTitleScreen } from '@/components/ui/LargeTitleScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -22,15 +22,7 @@ export function WarpPlanScreen({ route }: ScreenProps<'WarpPlan'>): ReactElement
   const details = useChartDetails(chartId);
   const loadState = useChart(chartId);
 
-  if (!details || loadState.status === 'failed') {
-    return (
-      <ErrorScreen
-        title={t('common.chartError.title')}
-        message={t('common.chartError.message')}
-        hasBackButton
-      />
-    );
-  }
+  if (!details || loadState.status === 'failed') return <ChartErrorScreen />;
 
   return (
     <LargeTitleScreen

@@ -49,14 +49,14 @@ export function PrintButtons({ job, disabled }: { job: PrintJob; disabled: boole
         variant="secondary"
         isBusy={activeTarget === 'pdf'}
         disabled={isDisabled}
-        onPress={() => sendJob('pdf')}
+        onPress={() => void sendJob('pdf')}
       />
       <Button
         label={t('weaving.print.print')}
         icon={Printer}
         isBusy={activeTarget === 'print'}
         disabled={isDisabled}
-        onPress={() => sendJob('print')}
+        onPress={() => void sendJob('print')}
       />
     </ControlRow>
   );

@@ -23,9 +23,11 @@ interface DraftLineProps {
 
 export const SHED_LABEL_WIDTH = 64;
 
+/** In cells. Shifting the second shed makes the ends read in order from left to right. */
+export const SHED_OFFSET = 0.5;
+
 const CELL_GAP = 2;
 
-/** One line of the draft. The second shed is shifted by half a cell, so the ends read from left to right. */
 export function DraftLine({ ends, shedLabels, cellPitch }: DraftLineProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -52,7 +54,7 @@ export function DraftLine({ ends, shedLabels, cellPitch }: DraftLineProps): Reac
               variant="footnote"
               color="textMuted"
               isCompact
-              style={{ width: SHED_LABEL_WIDTH + (shedIndex * cellPitch) / 2 }}
+              style={{ width: SHED_LABEL_WIDTH + shedIndex * SHED_OFFSET * cellPitch }}
             >
               {shed}
             </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import type { Figure } from '@/domain/weaving/warpPlanText';
+import type { Figure } from '@/domain/weaving/warpPlanDisplay';
 import { SPACING } from '@/theme/layout';
 
 interface FigureGridProps {
@@ -33,5 +33,5 @@ export function FigureGrid({ figures, columnCount }: FigureGridProps): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
-  figure: { paddingRight: SPACING.sm },
+  figure: { paddingRight: SPACING.lg },
 });

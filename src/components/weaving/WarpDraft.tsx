@@ -4,31 +4,31 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import type { Chart } from '@/domain/chart/chart';
+import type { PaletteColor } from '@/domain/chart/chart';
 import { getColorName } from '@/domain/chart/colorName';
-import { listNumbers, splitNumberRange } from '@/domain/chart/numberRanges';
+import { getEvenPartSize, listNumbers, splitNumberRange } from '@/domain/chart/numberRanges';
 import { getContrastHex } from '@/domain/colors/contrastHex';
-import { getWarpEnds } from '@/domain/weaving/warpEnds';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { SPACING } from '@/theme/layout';
 
-import { DraftLine, SHED_LABEL_WIDTH } from './DraftLine';
+import { DraftLine, SHED_LABEL_WIDTH, SHED_OFFSET } from './DraftLine';
 
 interface WarpDraftProps {
-  chart: Chart;
+  palette: readonly PaletteColor[];
+  warpEnds: readonly number[];
   shedLabels: readonly string[];
 }
 
 const COLLAPSED_LINE_COUNT = 6;
 const DIGIT_WIDTH = 6;
 const CELL_PADDING = 10;
+const MAX_CELL_PITCH = 36;
 
-export function WarpDraft({ chart, shedLabels }: WarpDraftProps): ReactElement {
+export function WarpDraft({ palette, warpEnds, shedLabels }: WarpDraftProps): ReactElement {
   const { t } = useTranslation();
   const { size, onLayout } = useLayoutSize();
   const [isExpanded, setIsExpanded] = useState(false);
-  const warpEnds = getWarpEnds(chart);
-  const draftColors = chart.palette.map((color) => ({
+  const draftColors = palette.map((color) => ({
     hex: color.hex,
     textHex: getContrastHex(color.hex),
     colorName: getColorName(color),
@@ -36,9 +36,15 @@ export function WarpDraft({ chart, shedLabels }: WarpDraftProps): ReactElement {
 
   const cellsWidth = size.width - SHED_LABEL_WIDTH;
   const minCellPitch = Math.max(2, String(warpEnds.length).length) * DIGIT_WIDTH + CELL_PADDING;
-  const cellsPerRow = Math.floor(cellsWidth / minCellPitch - 0.5);
+  const cellsPerShed = getEvenPartSize(
+    Math.ceil(warpEnds.length / 2),
+    cellsWidth / minCellPitch - SHED_OFFSET,
+  );
+  const cellPitch = Math.min(cellsWidth / (cellsPerShed + SHED_OFFSET), MAX_CELL_PITCH);
   const lineRanges =
-    cellsPerRow > 0 ? splitNumberRange({ firstNumber: 1, lastNumber: warpEnds.length }, 2 * cellsPerRow) : [];
+    size.width === 0
+      ? []
+      : splitNumberRange({ firstNumber: 1, lastNumber: warpEnds.length }, 2 * cellsPerShed);
   const visibleRanges = isExpanded ? lineRanges : lineRanges.slice(0, COLLAPSED_LINE_COUNT);
 
   return (
@@ -54,7 +60,7 @@ export function WarpDraft({ chart, shedLabels }: WarpDraftProps): ReactElement {
             ...draftColors[warpEnds[endNumber - 1]],
           }))}
           shedLabels={shedLabels}
-          cellPitch={cellsWidth / (cellsPerRow + 0.5)}
+          cellPitch={cellPitch}
         />
       ))}
       {visibleRanges.length < lineRanges.length && (

@@ -24,7 +24,7 @@ export function WarpPlanContent({ chartId, chart }: { chartId: string; chart: Ch
   const { colors } = useTheme();
   const windowLayout = useWindowLayout();
   const form = useWarpPlanForm(chartId, chart);
-  const { headings, warning, shedLabels, totals, results, yarns, assumptions } = describeWarpPlan(
+  const { headings, warning, warpEnds, shedLabels, totals, results, yarns, assumptions } = describeWarpPlan(
     t,
     chart,
     form.inputs,
@@ -43,9 +43,9 @@ export function WarpPlanContent({ chartId, chart }: { chartId: string; chart: Ch
         </View>
       </Section>
       <Section title={headings.draft}>
-        <WarpDraft chart={chart} shedLabels={shedLabels} />
+        <WarpDraft palette={chart.palette} warpEnds={warpEnds} shedLabels={shedLabels} />
       </Section>
-      <WarpPlanFields form={form} />
+      <WarpPlanFields chart={chart} form={form} />
       <Section title={headings.results} cardStyle={{ backgroundColor: colors.accentSurface }}>
         <FigureGrid
           figures={results.map(({ label, value }) => ({ label, value: hideIfStale(value) }))}

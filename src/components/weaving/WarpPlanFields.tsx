@@ -5,14 +5,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ControlRow } from '@/components/ui/ControlRow';
+import { FieldLabel } from '@/components/ui/FieldLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
+import type { Chart } from '@/domain/chart/chart';
+import { getEndsPerColumn } from '@/domain/weaving/warpPlan';
 import {
+  ENDS_PER_COLUMN_OPTIONS,
   LENGTH_UNITS,
   MAX_LOSS_PERCENT,
   WARP_PLAN_FIELD_PAIRS,
   type WarpPlanField,
 } from '@/domain/weaving/warpPlanInputs';
+import { getEffectiveWeaveType } from '@/domain/weaving/weaveStructure';
 import { SPACING } from '@/theme/layout';
 
 import { getFieldUnitLabel } from './describeWarpPlan';
@@ -29,7 +34,7 @@ const ERROR_KEYS = {
   shrinkagePercent: 'percent',
 } as const satisfies Record<WarpPlanField, string>;
 
-export function WarpPlanFields({ form }: { form: WarpPlanForm }): ReactElement {
+export function WarpPlanFields({ chart, form }: { chart: Chart; form: WarpPlanForm }): ReactElement {
   const { t } = useTranslation();
   const { unit } = form.inputs;
 
@@ -74,10 +79,22 @@ export function WarpPlanFields({ form }: { form: WarpPlanForm }): ReactElement {
           ))}
         </ControlRow>
       ))}
+      {getEffectiveWeaveType(chart) !== 'inkle' && (
+        <View style={styles.field}>
+          <FieldLabel>{t('weaving.plan.endsPerColumn')}</FieldLabel>
+          <SegmentedControl
+            label={t('weaving.plan.endsPerColumn')}
+            options={ENDS_PER_COLUMN_OPTIONS.map((value) => ({ value, label: String(value) }))}
+            value={getEndsPerColumn(chart, form.inputs)}
+            onChange={(endsPerColumn) => form.saveInputs({ ...form.inputs, endsPerColumn })}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.md },
+  field: { gap: 6 },
 });

@@ -39,14 +39,15 @@ export function WeavingCheckSheet(): ReactElement | null {
         subtitle={detail}
         headerLeading={<FindingIcon chart={chart} finding={selectedFinding} />}
         headerTrailing={doneButton}
+        footer={
+          <FindingPager
+            findingIndex={selectedIndex}
+            findingCount={findings.length}
+            onSelect={setSelectedIndex}
+          />
+        }
         isBackdropTransparent
-      >
-        <FindingPager
-          findingIndex={selectedIndex}
-          findingCount={findings.length}
-          onSelect={setSelectedIndex}
-        />
-      </Sheet>
+      />
     );
   }
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Swatch } from '@/components/ui/Swatch';
-import type { YarnText } from '@/domain/weaving/warpPlanText';
+import type { YarnDisplay } from '@/domain/weaving/warpPlanDisplay';
 import { SPACING } from '@/theme/layout';
 
-export function YarnRow({ hex, yarn }: { hex: string; yarn: YarnText }): ReactElement {
+export function YarnRow({ hex, yarn }: { hex: string; yarn: YarnDisplay }): ReactElement {
   const { name, threadCount, length } = yarn;
 
   return (

@@ -51,3 +51,12 @@ test('the assumptions say that inkle with pick-up is planned as warp floats', ()
 
   expect(describeWarpPlan(i18n.t, chart, METRIC_INPUTS).assumptions[0]).toContain('treated as warp floats');
 });
+
+test('a yarn name with translation syntax stays as typed in the assumptions', () => {
+  const palette = [{ hex: '#FFFFFF' }, { hex: '#000000', yarnName: '$t(common.add) {{colors}} $&' }];
+  const chart = createChartFromRows(['A', 'B'], { weaveType: 'supplementaryWeft', palette });
+
+  expect(describeWarpPlan(i18n.t, chart, METRIC_INPUTS).assumptions).toContain(
+    'You also need pattern weft in $t(common.add) {{colors}} $&.',
+  );
+});

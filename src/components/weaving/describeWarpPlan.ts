@@ -1,32 +1,24 @@
 import type { TFunction } from 'i18next';
 
-import type { Chart, WeaveType } from '@/domain/chart/chart';
+import type { Chart } from '@/domain/chart/chart';
 import { getColorName } from '@/domain/chart/colorName';
 import { getWeftColors } from '@/domain/weaving/warpEnds';
 import {
   calculateWarpPlan,
   convertToYarnUnit,
+  getEndsPerColumn,
   roundUpLength,
   type WarpPlan,
 } from '@/domain/weaving/warpPlan';
+import type { Figure, WarpPlanDisplay } from '@/domain/weaving/warpPlanDisplay';
 import {
   WARP_PLAN_FIELD_PAIRS,
   type LengthUnit,
   type WarpPlanField,
   type WarpPlanInputs,
 } from '@/domain/weaving/warpPlanInputs';
-import type { Figure, WarpPlanText } from '@/domain/weaving/warpPlanText';
-import { getEffectiveWeaveType } from '@/domain/weaving/weaveStructure';
+import { getEffectiveWeaveType, WEAVE_STRUCTURES } from '@/domain/weaving/weaveStructure';
 import { findExcessColors } from '@/domain/weaving/weavingCheck';
-
-const THREADING_ASSUMPTION_KEYS = {
-  pickup: 'pairedThreads',
-  pebble: 'pairedThreads',
-  warpFloat: 'pairedThreads',
-  doubleWeave: 'doubleWeave',
-  supplementaryWeft: 'supplementaryWeft',
-  inkle: 'inkle',
-} as const satisfies Record<WeaveType, string>;
 
 export function getFieldUnitLabel(t: TFunction, field: WarpPlanField, unit: LengthUnit): string {
   switch (field) {
@@ -55,13 +47,14 @@ function describeResults(t: TFunction, plan: WarpPlan, unit: LengthUnit): Figure
   ];
 }
 
-function describeAssumptions(t: TFunction, chart: Chart): string[] {
+function describeAssumptions(t: TFunction, chart: Chart, inputs: WarpPlanInputs): string[] {
   const weaveType = getEffectiveWeaveType(chart);
+  const { patternSource } = WEAVE_STRUCTURES[weaveType];
   const weftNames = getWeftColors(chart).map((paletteIndex) => getColorName(chart.palette[paletteIndex]));
 
   return [
     ...(weaveType === chart.weaveType ? [] : [t('weaving.check.inklePickUp')]),
-    t(`weaving.plan.assumptions.${THREADING_ASSUMPTION_KEYS[weaveType]}`),
+    t(`weaving.plan.assumptions.threading.${patternSource}`, { count: getEndsPerColumn(chart, inputs) }),
     t('weaving.plan.assumptions.heddles'),
     t('weaving.plan.assumptions.lengths'),
     t('weaving.plan.assumptions.startingValues'),
@@ -81,7 +74,7 @@ function describeExcessColors(t: TFunction, chart: Chart): string | null {
   });
 }
 
-export function describeWarpPlan(t: TFunction, chart: Chart, inputs: WarpPlanInputs): WarpPlanText {
+export function describeWarpPlan(t: TFunction, chart: Chart, inputs: WarpPlanInputs): WarpPlanDisplay {
   const { unit } = inputs;
   const plan = calculateWarpPlan(chart, inputs);
 
@@ -89,12 +82,13 @@ export function describeWarpPlan(t: TFunction, chart: Chart, inputs: WarpPlanInp
     title: t('weaving.plan.title'),
     headings: t('weaving.plan.headings', { returnObjects: true }),
     warning: describeExcessColors(t, chart),
+    warpEnds: plan.warpEnds,
     shedLabels:
       chart.weaveType === 'inkle'
         ? [t('weaving.plan.sheds.heddled'), t('weaving.plan.sheds.open')]
         : [t('weaving.plan.sheds.first'), t('weaving.plan.sheds.second')],
     totals: [
-      { label: t('weaving.plan.threads'), value: t('weaving.plan.number', { value: plan.warpEndCount }) },
+      { label: t('weaving.plan.threads'), value: t('weaving.plan.number', { value: plan.warpEnds.length }) },
       { label: t('weaving.plan.heddles'), value: t('weaving.plan.number', { value: plan.heddleCount }) },
       { label: t('weaving.plan.colors'), value: t('weaving.plan.number', { value: plan.yarns.length }) },
     ],
@@ -115,6 +109,6 @@ export function describeWarpPlan(t: TFunction, chart: Chart, inputs: WarpPlanInp
         unitLabel: t(`weaving.plan.units.${unit}.yarnSymbol`),
       }),
     })),
-    assumptions: describeAssumptions(t, chart),
+    assumptions: describeAssumptions(t, chart, inputs),
   };
 }

@@ -25,6 +25,7 @@ export interface WarpPlanForm {
   hasErrors: boolean;
   /** Does nothing if `text` is invalid. */
   saveField: (field: WarpPlanField, text: string) => void;
+  saveInputs: (inputs: WarpPlanInputs) => void;
   changeUnit: (unit: LengthUnit) => void;
 }
 
@@ -53,5 +54,12 @@ export function useWarpPlanForm(chartId: string, chart: Chart): WarpPlanForm {
     reset(formatWarpPlanInputs(convertedInputs));
   }
 
-  return { control, inputs, hasErrors: Object.keys(formState.errors).length > 0, saveField, changeUnit };
+  return {
+    control,
+    inputs,
+    hasErrors: Object.keys(formState.errors).length > 0,
+    saveField,
+    saveInputs,
+    changeUnit,
+  };
 }

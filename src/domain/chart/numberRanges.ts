@@ -15,3 +15,9 @@ export function splitNumberRange(range: NumberRange, partSize: number): NumberRa
     return { firstNumber, lastNumber: Math.min(firstNumber + partSize - 1, range.lastNumber) };
   });
 }
+
+/** Returns the part size that splits `itemCount` items evenly into the fewest parts of at most `maxPartSize`. */
+export function getEvenPartSize(itemCount: number, maxPartSize: number): number {
+  const partCount = Math.ceil(itemCount / Math.max(1, Math.floor(maxPartSize)));
+  return Math.ceil(itemCount / partCount);
+}

@@ -1,6 +1,6 @@
 import { getChartGrid, getRowOffset } from '@/domain/canvas/chartGrid';
 import type { Size } from '@/domain/canvas/geometry';
-import { countNumbers, splitNumberRange } from '@/domain/chart/numberRanges';
+import { countNumbers, getEvenPartSize, splitNumberRange } from '@/domain/chart/numberRanges';
 import type { NumberRange } from '@/domain/chart/rowNumbers';
 
 import type { PrintJob } from './printJob';
@@ -28,11 +28,6 @@ const MAX_CELL_SIZE = 90;
 
 /** Even cell sizes keep cell centers and offset rows on integer coordinates. */
 const CELL_SIZE_STEP = 2;
-
-/** Returns the part size that splits `lineCount` lines evenly into the fewest parts of at most `maxPartSize`. */
-function getEvenPartSize(lineCount: number, maxPartSize: number): number {
-  return Math.ceil(lineCount / Math.ceil(lineCount / Math.floor(maxPartSize)));
-}
 
 function layOutAtCellSize({ chart, options }: PrintJob, bodySize: Size, cellSize: number): ChartLayout {
   const overhang = getRowOffset(getChartGrid(chart), 1);

@@ -3,7 +3,7 @@ import { getContrastHex } from '@/domain/colors/contrastHex';
 
 import type { PrintJob } from './printJob';
 import { createPath, formatRectCommands, INK_COLORS, type Shape } from './shapes';
-import { getColorSymbols, type ColorSymbol } from './symbols';
+import { getColorSymbols, scaleSymbolCommands, type ColorSymbol } from './symbols';
 
 /** `cellCount` adjacent square cells of one color, from the top left corner at `x`, `y`. */
 export interface CellSpan extends Point {
@@ -15,7 +15,7 @@ const SYMBOL_RADIUS_RATIO = 0.22;
 const SYMBOL_STROKE_RATIO = 0.08;
 
 function drawSymbols(symbol: ColorSymbol, hex: string, spans: readonly CellSpan[], cellSize: number): Shape {
-  const symbolCommands = symbol.formatCommands(Math.round(cellSize * SYMBOL_RADIUS_RATIO));
+  const symbolCommands = scaleSymbolCommands(symbol, Math.round(cellSize * SYMBOL_RADIUS_RATIO));
   const commands: string[] = [];
   for (const { x, y, cellCount } of spans) {
     for (let cellOffset = 0; cellOffset < cellCount; cellOffset++) {

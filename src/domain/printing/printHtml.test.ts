@@ -40,7 +40,7 @@ test('a job of more than 60 pages is refused', () => {
 });
 
 test('60 dense pages with symbols stay under the 20 MiB base64 limit of the Android web view', () => {
-  const chart = createChartFromRows(Array(1520).fill('BCDEFGH'.repeat(24)));
+  const chart = createChartFromRows(Array(1520).fill('A' + 'BC'.repeat(83)));
 
   const html = createPrintHtml(createPrintJob(chart, { hasSymbols: true }));
 

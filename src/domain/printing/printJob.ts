@@ -2,7 +2,7 @@ import type { Chart } from '@/domain/chart/chart';
 import type { NumberRange } from '@/domain/chart/rowNumbers';
 import type { CountDirection } from '@/domain/tracking/colorRuns';
 import type { PebbleRowKind } from '@/domain/weaving/pebble';
-import type { WarpPlanText } from '@/domain/weaving/warpPlanText';
+import type { WarpPlanDisplay } from '@/domain/weaving/warpPlanDisplay';
 
 import type { PaperFormat } from './paper';
 import type { Shape } from './shapes';
@@ -22,7 +22,7 @@ export interface PrintText {
   readonly subtitle: string;
   readonly footer: string;
   readonly pebbleRowLabels: Readonly<Record<PebbleRowKind, string>>;
-  readonly warpPlan: WarpPlanText;
+  readonly warpPlan: WarpPlanDisplay;
   /** `columnRange` is null for a page that holds every column. */
   formatChartCaption(rowRange: NumberRange, columnRange: NumberRange | null): string;
   formatCountsCaption(rowRange: NumberRange, direction: CountDirection): string;

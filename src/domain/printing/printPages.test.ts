@@ -125,7 +125,7 @@ describe('symbols', () => {
     const chart = { ...createChart({ width: MAX_PALETTE_SIZE, height: 1 }, 'pickup'), cells, palette };
 
     const symbols = [...getColorSymbols(chart).values()].map(
-      (symbol) => `${symbol.isFilled} ${symbol.formatCommands(8)}`,
+      (symbol) => `${symbol.isFilled} ${symbol.commands}`,
     );
 
     expect(new Set(symbols).size).toBe(31);

@@ -4,53 +4,52 @@ import { getWarpColors } from '@/domain/weaving/warpEnds';
 import { getColumnColors, sortByBrightness } from '@/domain/weaving/weaveStructure';
 
 export interface ColorSymbol {
-  /** Returns relative SVG path commands that start at the cell's center; `r` is the symbol's radius. */
-  formatCommands(r: number): string;
+  /** Relative SVG path commands that start at the cell's center, for a radius of 1. Every number is a length. */
+  readonly commands: string;
   readonly isFilled: boolean;
 }
 
-type CommandFormatter = ColorSymbol['formatCommands'];
-
-const formatCircle: CommandFormatter = (r) => `m${-r} 0a${r} ${r} 0 1 0 0-.1z`;
-
-const CLOSED_SHAPES = {
-  triangleUp: (r) => `m0${-r}l${r} ${2 * r}h${-2 * r}z`,
-  square: (r) => `m${-r}${-r}h${2 * r}v${2 * r}h${-2 * r}z`,
-  diamond: (r) => `m0${-r}l${r} ${r}${-r} ${r}${-r}${-r}z`,
-  triangleDown: (r) => `m0 ${r}l${r}${-2 * r}h${-2 * r}z`,
-  hourglass: (r) => `m${-r}${-r}h${2 * r}l${-2 * r} ${2 * r}h${2 * r}z`,
-  triangleRight: (r) => `m${r} 0l${-2 * r} ${r}v${-2 * r}z`,
-  triangleLeft: (r) => `m${-r} 0l${2 * r} ${r}v${-2 * r}z`,
-  bowTie: (r) => `m${-r}${-r}v${2 * r}l${2 * r}${-2 * r}v${2 * r}z`,
-  rightTriangle: (r) => `m${-r}${-r}v${2 * r}h${2 * r}z`,
-} satisfies Record<string, CommandFormatter>;
+const DOT_COMMANDS = 'm-0.5 0c0 -0.66 1 -0.66 1 0s-1 0.66 -1 0z';
+const RING_COMMANDS = 'm-1 0c0 -1.33 2 -1.33 2 0s-2 1.33 -2 0z';
 
 const OPEN_SHAPES = {
-  cross: (r) => `m${-r}${-r}l${2 * r} ${2 * r}m0${-2 * r}l${-2 * r} ${2 * r}`,
-  slash: (r) => `m${-r} ${r}l${2 * r}${-2 * r}`,
-  plus: (r) => `m${-r} 0h${2 * r}m${-r}${-r}v${2 * r}`,
-  dash: (r) => `m${-r} 0h${2 * r}`,
-  bar: (r) => `m0${-r}v${2 * r}`,
-  chevronDown: (r) => `m${-r}${-r}l${r} ${2 * r} ${r}${-2 * r}`,
-  equals: (r) => `m${-r}${-r / 2}h${2 * r}m0 ${r}h${-2 * r}`,
-  chevronRight: (r) => `m${-r}${-r}l${2 * r} ${r}${-2 * r} ${r}`,
-  backslash: (r) => `m${-r}${-r}l${2 * r} ${2 * r}`,
-  tee: (r) => `m${-r}${-r}h${2 * r}m${-r} 0v${2 * r}`,
-  zigzag: (r) => `m${-r}${-r}h${2 * r}l${-2 * r} ${2 * r}h${2 * r}`,
-} satisfies Record<string, CommandFormatter>;
+  cross: 'm-1 -1l2 2m0 -2l-2 2',
+  slash: 'm-1 1l2 -2',
+  plus: 'm-1 0h2m-1 -1v2',
+  dash: 'm-1 0h2',
+  bar: 'm0 -1v2',
+  chevronDown: 'm-1 -1l1 2l1 -2',
+  equals: 'm-1 -0.5h2m0 1h-2',
+  chevronRight: 'm-1 -1l2 1l-2 1',
+  backslash: 'm-1 -1l2 2',
+  tee: 'm-1 -1h2m-1 0v2',
+  zigzag: 'm-1 -1h2l-2 2h2',
+};
 
-function createSymbols(shapes: Record<string, CommandFormatter>, isFilled: boolean): ColorSymbol[] {
-  return Object.values(shapes).map((formatCommands) => ({ formatCommands, isFilled }));
-}
+const CLOSED_SHAPES = {
+  triangleUp: 'm0 -1l1 2h-2z',
+  square: 'm-1 -1h2v2h-2z',
+  diamond: 'm0 -1l1 1l-1 1l-1 -1z',
+  triangleDown: 'm0 1l1 -2h-2z',
+  hourglass: 'm-1 -1h2l-2 2h2z',
+  triangleRight: 'm1 0l-2 1v-2z',
+  triangleLeft: 'm-1 0l2 1v-2z',
+  bowTie: 'm-1 -1v2l2 -2v2z',
+  lowerLeftCorner: 'm-1 -1v2h2z',
+};
 
 /** Paths rather than characters, since a phone's fonts can lack a glyph or draw it as an emoji. */
 const SYMBOLS: readonly ColorSymbol[] = [
-  { formatCommands: (r) => formatCircle(r / 2), isFilled: true },
-  ...createSymbols(OPEN_SHAPES, false),
-  { formatCommands: formatCircle, isFilled: false },
-  ...createSymbols(CLOSED_SHAPES, true),
-  ...createSymbols(CLOSED_SHAPES, false),
+  { commands: DOT_COMMANDS, isFilled: true },
+  ...Object.values(OPEN_SHAPES).map((commands) => ({ commands, isFilled: false })),
+  { commands: RING_COMMANDS, isFilled: false },
+  ...Object.values(CLOSED_SHAPES).map((commands) => ({ commands, isFilled: true })),
+  ...Object.values(CLOSED_SHAPES).map((commands) => ({ commands, isFilled: false })),
 ];
+
+export function scaleSymbolCommands({ commands }: ColorSymbol, radius: number): string {
+  return commands.replace(/[\d.]+/g, (length) => String(Number((Number(length) * radius).toFixed(1))));
+}
 
 /** Returns the palette indices that the chart displays or that its warp holds, in palette order. */
 export const getPrintedColors = memoizeByIdentity((chart: Chart): number[] => {

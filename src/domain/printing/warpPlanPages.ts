@@ -1,7 +1,6 @@
 import type { Point, Rect } from '@/domain/canvas/geometry';
 import { listNumbers, splitNumberRange } from '@/domain/chart/numberRanges';
-import { getWarpEnds } from '@/domain/weaving/warpEnds';
-import type { Figure, YarnText } from '@/domain/weaving/warpPlanText';
+import type { Figure, YarnDisplay } from '@/domain/weaving/warpPlanDisplay';
 
 import { flowBlocks } from './blockFlow';
 import { drawSwatches } from './colorCells';
@@ -69,7 +68,7 @@ function createFigureRow(figures: readonly Figure[], valueStyle: TextStyle, widt
   };
 }
 
-function createYarnRow(job: PrintJob, yarn: YarnText, width: number): FlowBlock {
+function createYarnRow(job: PrintJob, yarn: YarnDisplay, width: number): FlowBlock {
   const nameWidth = width - YARN_ROW_HEIGHT - 2 * YARN_AMOUNT_WIDTH;
   return {
     height: YARN_ROW_HEIGHT,
@@ -88,7 +87,7 @@ function createYarnRow(job: PrintJob, yarn: YarnText, width: number): FlowBlock 
 
 /** Each warp end is drawn half a cell to the right of the previous one, in the row of its shed. */
 function createDraftLines(job: PrintJob): FlowBlock[] {
-  const warpEnds = getWarpEnds(job.chart);
+  const { warpEnds } = job.text.warpPlan;
   const lineRanges = splitNumberRange({ firstNumber: 1, lastNumber: warpEnds.length }, DRAFT_ENDS_PER_LINE);
 
   return lineRanges.map((lineRange) => ({

@@ -27,8 +27,7 @@ export function getWarpColors(chart: Chart): number[][] {
 }
 
 /** Returns the displayed palette index of every warp end, in warping order. Even indices are heddled. */
-export function getWarpEnds(chart: Chart): number[] {
-  const { endsPerColumn } = getWeaveStructure(chart);
+export function getWarpEnds(chart: Chart, endsPerColumn: number): number[] {
   return getWarpColors(chart).flatMap((colors) =>
     Array.from({ length: endsPerColumn }, (_, endOffset) => colors[endOffset % colors.length]),
   );

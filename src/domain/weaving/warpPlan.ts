@@ -2,6 +2,7 @@ import type { Chart } from '@/domain/chart/chart';
 
 import { getWarpEnds } from './warpEnds';
 import type { LengthUnit, WarpPlanInputs } from './warpPlanInputs';
+import { getEffectiveWeaveType, getWeaveStructure } from './weaveStructure';
 
 const CENTIMETERS_PER_METER = 100;
 const INCHES_PER_YARD = 36;
@@ -14,7 +15,8 @@ export interface WarpYarn {
 
 /** Lengths are unrounded, in the unit of the inputs. */
 export interface WarpPlan {
-  readonly warpEndCount: number;
+  /** The displayed palette index of each warp end, in warping order. */
+  readonly warpEnds: readonly number[];
   readonly heddleCount: number;
   readonly bandWidth: number;
   /** Before shrinkage. */
@@ -28,8 +30,13 @@ export interface WarpPlan {
   readonly yarns: readonly WarpYarn[];
 }
 
+export function getEndsPerColumn(chart: Chart, inputs: WarpPlanInputs): number {
+  const { endsPerColumn } = getWeaveStructure(chart);
+  return getEffectiveWeaveType(chart) === 'inkle' ? endsPerColumn : (inputs.endsPerColumn ?? endsPerColumn);
+}
+
 export function calculateWarpPlan(chart: Chart, inputs: WarpPlanInputs): WarpPlan {
-  const warpEnds = getWarpEnds(chart);
+  const warpEnds = getWarpEnds(chart, getEndsPerColumn(chart, inputs));
   const wovenLength = inputs.finishedLength / (1 - inputs.shrinkagePercent / 100);
   const warpLength = wovenLength / (1 - inputs.takeUpPercent / 100) + inputs.loomWasteLength;
   const rowCount = Math.round(wovenLength * inputs.rowsPerUnit);
@@ -42,7 +49,7 @@ export function calculateWarpPlan(chart: Chart, inputs: WarpPlanInputs): WarpPla
     .filter(({ warpEndCount }) => warpEndCount > 0);
 
   return {
-    warpEndCount: warpEnds.length,
+    warpEnds,
     heddleCount: Math.ceil(warpEnds.length / 2),
     bandWidth: warpEnds.length / inputs.endsPerUnit,
     wovenLength,

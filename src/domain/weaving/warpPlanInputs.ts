@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const LENGTH_UNITS = ['centimeter', 'inch'] as const;
 
+export const ENDS_PER_COLUMN_OPTIONS: readonly number[] = [2, 3, 4, 6, 8];
+
 export const MAX_LOSS_PERCENT = 90;
 
 /** Lengths are in `unit`; `endsPerUnit` and `rowsPerUnit` are per one `unit`. */
@@ -13,13 +15,16 @@ export const warpPlanInputsSchema = z.object({
   takeUpPercent: z.number().min(0).max(MAX_LOSS_PERCENT),
   shrinkagePercent: z.number().min(0).max(MAX_LOSS_PERCENT),
   loomWasteLength: z.number().min(0),
+  /** Replaces the weave structure's number. Plain inkle ignores it. */
+  endsPerColumn: z.literal(ENDS_PER_COLUMN_OPTIONS).optional(),
 });
 
 export type WarpPlanInputs = z.infer<typeof warpPlanInputsSchema>;
 
 export type LengthUnit = WarpPlanInputs['unit'];
 
-export type WarpPlanField = Exclude<keyof WarpPlanInputs, 'unit'>;
+/** The inputs that are typed as decimal text. */
+export type WarpPlanField = Exclude<keyof WarpPlanInputs, 'unit' | 'endsPerColumn'>;
 
 /** In display order. The fields of a pair have the same dimension. */
 export const WARP_PLAN_FIELD_PAIRS: readonly (readonly WarpPlanField[])[] = [
