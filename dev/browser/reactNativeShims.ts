@@ -1,18 +1,16 @@
 import { BackHandler, TextInput } from 'react-native';
 
+// In React Native an icon does not shrink, and focus does not scroll a sheet's clipping container.
+const NATIVE_LAYOUT_RULES = `
+  svg { flex-shrink: 0 }
+  [role='dialog'] > div { overflow: clip !important }
+`;
+
 /** Supplies the React Native APIs that the app uses and react-native-web lacks. */
 export function installReactNativeShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
 
-  // A browser scrolls a sheet's clipped container to an autofocused field that is still off screen.
-  HTMLInputElement.prototype.focus = function focusWithoutScroll(): void {
-    HTMLElement.prototype.focus.call(this, { preventScroll: true });
-  };
-
-  // In React Native no view shrinks by default, but react-native-svg leaves the CSS default.
-  document.head.append(
-    Object.assign(document.createElement('style'), { textContent: 'svg { flex-shrink: 0 }' }),
-  );
+  document.head.append(Object.assign(document.createElement('style'), { textContent: NATIVE_LAYOUT_RULES }));
 
   // Escape acts as Android Back.
   const backListeners = new Set<() => boolean>();

@@ -10,12 +10,13 @@ jest.mock(
 // A scale of 1 keeps thumbnails small: their shader runs on the CPU here.
 const PHONE_METRICS = { width: 390, height: 844, scale: 1, fontScale: 1 };
 
-// Libraries print these because the mocked ScrollView has no native view.
-const MOCKED_SCROLL_VIEW_PATTERN = /animatedRef is not initialized|find the scrollable node handle/;
+// Libraries print these because the mocked ScrollView has no native view, or when a short Legend List grows.
+const LIBRARY_WARNING_PATTERN =
+  /animatedRef is not initialized|find the scrollable node handle|No unused container available/;
 
 const printWarning = console.warn;
 console.warn = (...messages: unknown[]) => {
-  if (!MOCKED_SCROLL_VIEW_PATTERN.test(String(messages[0]))) printWarning(...messages);
+  if (!LIBRARY_WARNING_PATTERN.test(String(messages[0]))) printWarning(...messages);
 };
 
 setUpTests();

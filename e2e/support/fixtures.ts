@@ -7,7 +7,7 @@ interface Options {
 
 /** Warnings that libraries print in a development bundle, and Chromium's software GPU notices. */
 const THIRD_PARTY_WARNING_PATTERN =
-  /props\.pointerEvents is deprecated|"shadow\*" style props|GL Driver Message|software WebGL|Reduced motion setting|could not find scrollable ref|keyboardShouldPersistTaps|keyboardDismissMode/;
+  /props\.pointerEvents is deprecated|"shadow\*" style props|GL Driver Message|software WebGL|Reduced motion setting|could not find scrollable ref|keyboardShouldPersistTaps|keyboardDismissMode|No unused container available/;
 
 /** Playwright's `test`, with emulated insets and text size. A console error or warning fails the test. */
 export const test = baseTest.extend<Options>({

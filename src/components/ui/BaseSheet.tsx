@@ -4,7 +4,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseSheet } from '@/contexts/SheetContext';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useScrollToFocusedInput } from '@/hooks/useScrollToFocusedInput';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SHEET_MARGIN, SPACING } from '@/theme/layout';
 
 import { SheetFrame } from './SheetFrame';
@@ -48,6 +50,10 @@ export function BaseSheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const bodyHeight = layout === 'list' ? LIST_BODY_HEIGHT : scrollContentHeight;
   const requestDismissal = onDismissRequest ?? closeSheet;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above a landscape phone's keyboard there is room for only one field and the footer.
+  const isCondensed = useWindowLayout() === 'phoneLandscape' && isKeyboardVisible && Boolean(footer);
+  const footerPadding = isCondensed ? SPACING.xs : Math.max(insets.bottom, SPACING.lg);
 
   return (
     <SheetFrame
@@ -59,7 +65,7 @@ export function BaseSheet({
     >
       <View onAccessibilityEscape={requestDismissal} style={styles.fill}>
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
-          <SheetHeader {...headerProps} />
+          {!isCondensed && <SheetHeader {...headerProps} />}
         </View>
         {layout === 'list' ? (
           <View style={[styles.fill, contentStyle]}>{children}</View>
@@ -80,13 +86,9 @@ export function BaseSheet({
         )}
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={{ minHeight: Math.max(insets.bottom, SPACING.md) }}
+          style={{ paddingBottom: footerPadding }}
         >
-          {footer ? (
-            <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-              {footer}
-            </View>
-          ) : null}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </View>
     </SheetFrame>
