@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { ChartErrorScreen } from '@/components/ui/ChartErrorScreen';
 import { Screen } from '@/components/ui/Screen';
 import { WovenView } from '@/components/woven/WovenView';
 import { WovenViewSkeleton } from '@/components/woven/WovenViewSkeleton';
@@ -10,19 +9,10 @@ import { useChartDetails } from '@/hooks/useChartDetails';
 import type { ScreenProps } from '@/types/navigation';
 
 export function WovenViewScreen({ route }: ScreenProps<'WovenView'>): ReactElement {
-  const { t } = useTranslation();
   const details = useChartDetails(route.params.chartId);
   const loadState = useChart(route.params.chartId);
 
-  if (!details || loadState.status === 'failed') {
-    return (
-      <ErrorScreen
-        hasBackButton
-        title={t('common.chartError.title')}
-        message={t('common.chartError.message')}
-      />
-    );
-  }
+  if (!details || loadState.status === 'failed') return <ChartErrorScreen />;
 
   return (
     <Screen>

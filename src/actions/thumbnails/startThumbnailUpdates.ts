@@ -6,8 +6,8 @@ import type { Unsubscribe } from '@/services/services';
 
 import { startThumbnailQueue } from './thumbnailQueue';
 
-/** Leaves 150 ms for rendering and writing, of the 500 ms in which a thumbnail must follow an edit. */
-const EDIT_DEBOUNCE_MS = 350;
+/** A thumbnail must follow an edit within 500 ms. The other half is for rendering and writing. */
+const EDIT_DEBOUNCE_MS = 250;
 
 /** Keeps thumbnails in step with the library, which must have loaded, until the result is called. */
 export function startThumbnailUpdates(runtime: Runtime): Unsubscribe {

@@ -24,7 +24,13 @@ export function FaceLabel({ label, frame, viewport, bandIndex }: FaceLabelProps)
   }));
 
   return (
-    <Animated.View style={[styles.label, { backgroundColor: colors.surfaceRaised }, positionStyle]}>
+    <Animated.View
+      style={[
+        styles.label,
+        { backgroundColor: colors.surfaceRaised, borderColor: colors.switchTrack },
+        positionStyle,
+      ]}
+    >
       <AppText variant="caption" isCompact>
         {label}
       </AppText>
@@ -40,8 +46,9 @@ const styles = StyleSheet.create({
     width: LABEL_WIDTH,
     alignItems: 'center',
     paddingVertical: SPACING.xs,
+    borderWidth: 1,
     borderRadius: RADIUS.full,
-    boxShadow: SHADOWS.raised,
+    boxShadow: SHADOWS.floating,
     pointerEvents: 'none',
   },
 });

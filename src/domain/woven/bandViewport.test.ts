@@ -27,6 +27,10 @@ test('a narrow band starts at 10 points a column', () => {
   expect(createBandFrame(VIEW_SIZE, 3, 1).bandWidth).toBe(30);
 });
 
+test('a band in a short view narrows to show its length', () => {
+  expect(createBandFrame({ width: 800, height: 300 }, 45, 1).bandWidth).toBe(120);
+});
+
 test('panning along the band has no limit', () => {
   const viewport = panBandViewport(FRAME, INITIAL_BAND_VIEWPORT, { x: 0, y: 50_000 });
 

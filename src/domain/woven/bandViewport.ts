@@ -3,6 +3,8 @@ import { clampNumber } from '@/domain/clampNumber';
 
 /** The space between bands, and between a band and the side of the view, in band widths. */
 const GAP_RATIO = 0.2;
+/** At zoom 1, the view shows at least this many band widths of the band's length. */
+const MIN_LENGTH_RATIO = 2.5;
 /** Column widths, in points. */
 const DEFAULT_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 56;
@@ -33,7 +35,10 @@ export interface BandPlacement extends Size {
 export const INITIAL_BAND_VIEWPORT: BandViewport = { x: 0, y: 0, zoom: 1 };
 
 export function createBandFrame(size: Size, columnCount: number, bandCount: number): BandFrame {
-  const fittingWidth = size.width / (bandCount + (bandCount + 1) * GAP_RATIO);
+  const fittingWidth = Math.min(
+    size.width / (bandCount + (bandCount + 1) * GAP_RATIO),
+    size.height / MIN_LENGTH_RATIO,
+  );
   const bandWidth = clampNumber(fittingWidth, 1, columnCount * DEFAULT_COLUMN_WIDTH);
   return { size, bandCount, bandWidth, maxZoom: (columnCount * MAX_COLUMN_WIDTH) / bandWidth };
 }
