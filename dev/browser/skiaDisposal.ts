@@ -7,7 +7,12 @@ import type { CanvasKit as CanvasKitApi, GrDirectContext, Surface } from 'canvas
 /** Defined by `loadCanvasKit`. */
 declare const CanvasKit: CanvasKitApi;
 /** Defined by importing Skia. */
-declare const SkiaViewApi: ISkiaViewApi;
+declare const SkiaViewApi: ISkiaViewApi & { views: Record<number, SkiaViewHandle | undefined> };
+
+interface SkiaViewHandle {
+  /** Calls `callback` at once, and only while the view is mounted. */
+  measure(callback: () => void): void;
+}
 
 interface CanvasKitObject {
   delete(): void;
@@ -59,30 +64,34 @@ function trackRecordingObjects(): () => void {
   };
 }
 
-/** Keeps one picture per view. Returns a function that releases the picture of an unmounted view. */
-function installPictureDisposal(): (viewId: number) => void {
+function isViewUnmounted(viewId: number): boolean {
+  const view = SkiaViewApi.views[viewId];
+  let isMounted = false;
+  view?.measure(() => (isMounted = true));
+  return view !== undefined && !isMounted;
+}
+
+/** Keeps one picture per view. Returns a function that releases the pictures of unmounted views. */
+function installPictureDisposal(): () => void {
   const deleteRecordingObjects = trackRecordingObjects();
   const pictures = new Map<number, SkPicture>();
-  const unmountedViewIds = new Set<number>();
   const setJsiProperty = SkiaViewApi.setJsiProperty.bind(SkiaViewApi);
-
-  function releasePicture(viewId: number): void {
-    pictures.get(viewId)?.dispose();
-    pictures.delete(viewId);
-  }
 
   SkiaViewApi.setJsiProperty = (viewId, name, value) => {
     setJsiProperty(viewId, name, value);
     if (name !== 'picture') return;
     deleteRecordingObjects();
-    releasePicture(viewId);
+    pictures.get(viewId)?.dispose();
     pictures.set(viewId, value as SkPicture);
-    if (unmountedViewIds.has(viewId)) releasePicture(viewId);
   };
 
-  return (viewId) => {
-    unmountedViewIds.add(viewId);
-    releasePicture(viewId);
+  return () => {
+    for (const [viewId, picture] of pictures) {
+      if (!isViewUnmounted(viewId)) continue;
+      picture.dispose();
+      pictures.delete(viewId);
+      delete SkiaViewApi.views[viewId];
+    }
   };
 }
 
@@ -96,11 +105,10 @@ function createViewContext(canvas: HTMLCanvasElement): ViewContext {
 }
 
 /** Keeps one GPU context per view. The renderer would create one on every layout and delete none. */
-function installContextDisposal(onViewUnmount: (viewId: number) => void): void {
+function installContextDisposal(onViewUnmount: () => void): void {
   const contexts = new WeakMap<HTMLCanvasElement, ViewContext>();
 
   function createViewSurface(canvas: HTMLCanvasElement): Surface | null {
-    const viewId = Number(canvas.parentElement?.id);
     const context = contexts.get(canvas) ?? createViewContext(canvas);
     contexts.set(canvas, context);
     context.deleteSurface?.();
@@ -118,7 +126,7 @@ function installContextDisposal(onViewUnmount: (viewId: number) => void): void {
 
     // The renderer deletes a surface only when its view unmounts.
     surface.delete = () => {
-      onViewUnmount(viewId);
+      onViewUnmount();
       context.grContext.releaseResourcesAndAbandonContext();
       context.deleteSurface?.();
       context.grContext.delete();

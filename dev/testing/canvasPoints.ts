@@ -10,20 +10,30 @@ export interface GridShape extends ChartSize {
   readonly hasOffsetRows?: boolean;
 }
 
-export function createViewportScene(canvasSize: Size, shape: GridShape): ViewportScene {
+/** `fontScale` defaults to 1. */
+export interface CanvasSize extends Size {
+  readonly fontScale?: number;
+}
+
+function createViewportScene(canvasSize: CanvasSize, shape: GridShape): ViewportScene {
   const { width, height, hasOffsetRows = false } = shape;
   const grid: ChartGrid = { width, height, hasOffsetRows, rowDirection: 'topDown', guidePositions: [] };
-  return { grid, layout: getCanvasLayout({ ...canvasSize, bottomInset: 0, fontScale: 1 }, height) };
+  return { grid, layout: getCanvasLayout({ bottomInset: 0, fontScale: 1, ...canvasSize }, height) };
 }
 
 /** Returns the center of `cell` on a canvas that has not been zoomed or scrolled. */
-export function getCellPoint(canvasSize: Size, shape: GridShape, cell: CellPosition): Point {
+export function getCellPoint(canvasSize: CanvasSize, shape: GridShape, cell: CellPosition): Point {
   const scene = createViewportScene(canvasSize, shape);
   return getCellCenter(scene.grid, getDefaultViewport(scene), cell);
 }
 
 /** Returns the center of a line's header on a canvas that has not been zoomed or scrolled. */
-export function getHeaderPoint(canvasSize: Size, shape: GridShape, axis: Axis, lineIndex: number): Point {
+export function getHeaderPoint(
+  canvasSize: CanvasSize,
+  shape: GridShape,
+  axis: Axis,
+  lineIndex: number,
+): Point {
   const scene = createViewportScene(canvasSize, shape);
   const { x, y, width, height } = getHeaderRect(scene.layout, getDefaultViewport(scene), axis);
   return axis === 'row'

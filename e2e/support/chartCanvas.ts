@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { Rect } from '@/domain/canvas/geometry';
 import type { Axis, CellPosition } from '@/domain/chart/chart';
-import { getCellPoint, getHeaderPoint, type GridShape } from '@dev/testing/canvasPoints';
+import { getCellPoint, getHeaderPoint, type CanvasSize, type GridShape } from '@dev/testing/canvasPoints';
 
 import { TouchGesture, type Point } from './touch';
 
@@ -10,6 +10,7 @@ import { TouchGesture, type Point } from './touch';
 
 /** A change reaches the screen in three frames: layout, the worklet queue, and Skia's redraw. */
 const REDRAW_FRAME_COUNT = 3;
+const DEFAULT_ROOT_FONT_SIZE = 16;
 
 export function getChartGridLocator(page: Page): Locator {
   return page.getByRole('img', { name: 'Chart grid' });
@@ -22,13 +23,14 @@ export async function waitForFrames(page: Page, frameCount = REDRAW_FRAME_COUNT)
 }
 
 /** Waits until the canvas is at rest and no closing sheet covers it. */
-export async function getCanvasRect(page: Page): Promise<Rect> {
+export async function getCanvasRect(page: Page): Promise<Rect & CanvasSize> {
   const locator = getChartGridLocator(page);
   await locator.hover({ trial: true, position: { x: 1, y: 1 } });
   await waitForFrames(page);
   const rect = await locator.boundingBox();
   if (!rect) throw new Error('the chart grid is not visible');
-  return rect;
+  const rootFontSize = await page.evaluate(() => getComputedStyle(document.documentElement).fontSize);
+  return { ...rect, fontScale: Number.parseFloat(rootFontSize) / DEFAULT_ROOT_FONT_SIZE };
 }
 
 export async function locateCells(page: Page, shape: GridShape, cells: CellPosition[]): Promise<Point[]> {

@@ -81,3 +81,11 @@ test('the updated bitmap equals a rebuilt one after any strokes, previews, undos
     }),
   );
 });
+
+test('a stroke keeps the content object, so that the lines and headers are not recorded again', async () => {
+  const { runtime, contents } = await watchChart(createChartFromRows(['AA']));
+
+  commitStroke(runtime, [createRegion(0, 0, 1, 1)]);
+
+  expect(contents[1]).toBe(contents[0]);
+});

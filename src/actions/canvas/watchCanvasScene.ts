@@ -12,7 +12,10 @@ import type { Unsubscribe } from '@/services/services';
 /** The part of the scene that comes from the stores. */
 export type SceneContent = Omit<CanvasScene, 'layout'>;
 
-/** `changedBitmap` is null if no pixel changed. It is reused, so the listener must copy what it keeps. */
+/**
+ * `content` is the previous object if only cells changed. `changedBitmap` is null if no pixel changed; it is
+ * reused, so the listener must copy what it keeps.
+ */
 export type SceneListener = (content: SceneContent, changedBitmap: ChartBitmap | null) => void;
 
 interface SceneInputs
@@ -69,6 +72,13 @@ function haveSamePixels(first: Chart, second: Chart): boolean {
   );
 }
 
+function differOnlyInCells(first: SceneInputs, second: SceneInputs): boolean {
+  return (
+    shallow({ ...first, chart: second.chart }, second) &&
+    shallow({ ...first.chart, cells: second.chart.cells }, second.chart)
+  );
+}
+
 function refreshBitmap(
   bitmap: ChartBitmap | null,
   chart: Chart,
@@ -84,21 +94,25 @@ function refreshBitmap(
 /** Calls `listener` at once, and then whenever something that the canvas shows or obeys changes. */
 export function watchCanvasScene(runtime: Runtime, listener: SceneListener): Unsubscribe {
   let inputs: SceneInputs | null = null;
+  let content: SceneContent | null = null;
   let bitmap: ChartBitmap | null = null;
 
   function publishScene(): void {
     const previousInputs = inputs;
     inputs = getSceneInputs(runtime);
     if (!inputs || shallow(inputs, previousInputs)) return;
+    if (!content || !previousInputs || !differOnlyInCells(previousInputs, inputs)) {
+      content = createSceneContent(inputs);
+    }
     if (previousInputs && haveSamePixels(previousInputs.chart, inputs.chart)) {
-      listener(createSceneContent(inputs), null);
+      listener(content, null);
       return;
     }
     // changedRowRanges compares two committed charts, so it says nothing about a preview.
     const isCommittedEdit = previousInputs?.isPreview === false && !inputs.isPreview;
     const { changedRowRanges } = runtime.editorStore.getState();
     bitmap = refreshBitmap(bitmap, inputs.chart, isCommittedEdit ? changedRowRanges : null);
-    listener(createSceneContent(inputs), bitmap);
+    listener(content, bitmap);
   }
 
   publishScene();

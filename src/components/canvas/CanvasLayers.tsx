@@ -9,12 +9,7 @@ import { getPaintedRegions, predictScene } from '@/domain/canvas/touch/pendingCo
 import { getViewport, type CanvasState } from '@/hooks/canvas/useCanvasState';
 import { useLabelFont } from '@/hooks/useLabelFont';
 import { usePicture } from '@/hooks/usePicture';
-import {
-  drawCellLayer,
-  drawOverlayLayer,
-  drawStrokeLayer,
-  type StrokeLayer,
-} from '@/rendering/chart/drawEditorLayers';
+import { drawCellLayer, drawOverlayLayer, type CellLayer } from '@/rendering/chart/drawEditorLayers';
 import type { EditorView } from '@/rendering/chart/editorView';
 
 interface CanvasLayersProps {
@@ -23,7 +18,7 @@ interface CanvasLayersProps {
 
 const LABEL_FONT_SIZE = 11;
 
-/** The stroke has its own picture, so that painting records neither the cells nor the lines again. */
+/** The lines and headers have their own picture, which a stroke, its commit and its undo all reuse. */
 export const CanvasLayers = memo(function CanvasLayers({ state }: CanvasLayersProps): ReactElement {
   const { colors } = useTheme();
   const { scale: pixelRatio, fontScale } = useWindowDimensions();
@@ -39,13 +34,11 @@ export const CanvasLayers = memo(function CanvasLayers({ state }: CanvasLayersPr
 
   const view = useDerivedValue((): EditorView | null => {
     const currentScene = scene.get();
-    const currentImage = image.get();
-    if (!currentScene || !currentImage) return null;
+    if (!currentScene) return null;
     const { x, y, cellSize } = getViewport(viewport);
     const nudgeScale = (1 - nudgeProgress.get()) * cellSize;
     return {
       scene: currentScene,
-      image: currentImage,
       grid: currentScene.grid,
       bounds: currentScene.layout.cellArea,
       viewport: { x, y, cellSize },
@@ -60,20 +53,20 @@ export const CanvasLayers = memo(function CanvasLayers({ state }: CanvasLayersPr
     };
   });
 
-  const strokeLayer = useDerivedValue((): StrokeLayer | null => {
+  const cellLayer = useDerivedValue((): CellLayer | null => {
     const currentView = view.get();
+    const currentImage = image.get();
+    if (!currentView || !currentImage) return null;
     const regions = [...getPaintedRegions(pendingCommands.get()), ...(strokeRegions.get() ?? [])];
-    return currentView && regions.length > 0 ? { view: currentView, regions } : null;
+    return { view: currentView, image: currentImage, strokeRegions: regions };
   });
 
-  const cellPicture = usePicture(view, drawCellLayer);
-  const strokePicture = usePicture(strokeLayer, drawStrokeLayer);
+  const cellPicture = usePicture(cellLayer, drawCellLayer);
   const overlayPicture = usePicture(view, drawOverlayLayer);
 
   return (
     <Canvas colorSpace="srgb" style={styles.canvas}>
       <Picture picture={cellPicture} />
-      <Picture picture={strokePicture} />
       <Picture picture={overlayPicture} />
     </Canvas>
   );

@@ -63,17 +63,24 @@ export function useSceneUpdates(state: CanvasState, frame: CanvasFrame | null): 
   const replaceImage = useSkiaDisposal();
 
   useEffect(() => {
-    function receiveContent(content: SceneContent, changedImage: SkImage | null): void {
+    function receiveImage(image: SkImage): void {
       'worklet';
-      if (changedImage) {
-        state.image.set(changedImage);
-        replaceImage(changedImage);
-      }
+      state.image.set(image);
+      replaceImage(image);
+    }
+
+    function receiveContent(content: SceneContent): void {
+      'worklet';
       latestContent.set(content);
       updateScene(state, content, latestFrame.get());
     }
+
+    let sentContent: SceneContent | null = null;
+    // Calls in one task reach the UI thread in one batch, so no frame mixes a new image with an old grid.
     return watchCanvasScene(runtime, (content, changedBitmap) => {
-      scheduleOnUI(receiveContent, content, changedBitmap && createBitmapImage(changedBitmap));
+      if (changedBitmap) scheduleOnUI(receiveImage, createBitmapImage(changedBitmap));
+      if (content !== sentContent) scheduleOnUI(receiveContent, content);
+      sentContent = content;
     });
   }, [runtime, state, latestContent, latestFrame, replaceImage]);
 

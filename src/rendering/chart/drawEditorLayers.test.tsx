@@ -13,7 +13,7 @@ import { decodePng, getNearestColorLetter, type DecodedPng } from '@dev/testing/
 
 import { createBitmapImage } from './bitmapImage';
 import { createChartBitmap } from './chartBitmap';
-import { drawCellLayer, drawOverlayLayer, drawStrokeLayer } from './drawEditorLayers';
+import { drawCellLayer, drawOverlayLayer } from './drawEditorLayers';
 import type { EditorView } from './editorView';
 
 const VIEWPORT = { x: 100, y: 100, cellSize: 60 };
@@ -27,7 +27,6 @@ function renderLayers(
   const brush = { ...createTestScene().brush, colorSpans: getBrushColorSpans(chart, 1) };
   const view: EditorView = {
     scene: createTestScene({ grid, brush, ...sceneOverrides }),
-    image: createBitmapImage(createChartBitmap(chart)),
     grid,
     bounds: TEST_CELL_AREA,
     viewport: VIEWPORT,
@@ -38,8 +37,8 @@ function renderLayers(
   };
   const surface = Skia.Surface.Make(400, 500);
   if (!surface) throw new Error('Skia.Surface.Make failed');
-  drawCellLayer(surface.getCanvas(), view);
-  drawStrokeLayer(surface.getCanvas(), { view, regions: strokeRegions });
+  const image = createBitmapImage(createChartBitmap(chart));
+  drawCellLayer(surface.getCanvas(), { view, image, strokeRegions });
   drawOverlayLayer(surface.getCanvas(), view);
   return decodePng(surface.makeImageSnapshot().encodeToBytes());
 }

@@ -1,4 +1,4 @@
-import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { getChartRect, getRegionRect } from '@/domain/canvas/chartGrid';
 import { inflateRect } from '@/domain/canvas/geometry';
@@ -10,10 +10,11 @@ import { drawMovingCells, drawRegionOutlines, drawSelectionHandles } from './dra
 import type { EditorView } from './editorView';
 import { createAliasedPaint, createStrokePaint } from './paints';
 
-export interface StrokeLayer {
+export interface CellLayer {
   readonly view: EditorView;
+  readonly image: SkImage;
   /** The painted cells that the image does not show yet. */
-  readonly regions: readonly Selection[];
+  readonly strokeRegions: readonly Selection[];
 }
 
 /** Separates the chart from a background of its own color. */
@@ -27,20 +28,8 @@ function drawChartBorder(canvas: SkCanvas, { grid, viewport, bounds, colors }: E
   paint.dispose();
 }
 
-export function drawCellLayer(canvas: SkCanvas, view: EditorView): void {
+function drawStroke(canvas: SkCanvas, view: EditorView, regions: readonly Selection[]): void {
   'worklet';
-  drawChartBorder(canvas, view);
-  canvas.save();
-  canvas.clipRect(view.bounds, ClipOp.Intersect, false);
-  drawCells(canvas, view.image, view);
-  drawMovingCells(canvas, view);
-  canvas.restore();
-}
-
-export function drawStrokeLayer(canvas: SkCanvas, { view, regions }: StrokeLayer): void {
-  'worklet';
-  canvas.save();
-  canvas.clipRect(view.bounds, ClipOp.Intersect, false);
   for (const span of view.scene.brush.colorSpans) {
     const paint = createAliasedPaint(span.hex);
     for (const region of regions) {
@@ -54,10 +43,19 @@ export function drawStrokeLayer(canvas: SkCanvas, { view, regions }: StrokeLayer
     }
     paint.dispose();
   }
+}
+
+export function drawCellLayer(canvas: SkCanvas, { view, image, strokeRegions }: CellLayer): void {
+  'worklet';
+  canvas.save();
+  canvas.clipRect(view.bounds, ClipOp.Intersect, false);
+  drawCells(canvas, image, view);
+  drawMovingCells(canvas, image, view);
+  if (strokeRegions.length > 0) drawStroke(canvas, view, strokeRegions);
   canvas.restore();
 }
 
-/** Draws everything that lies above the stroke in progress. */
+/** Draws everything that lies above the cells. */
 export function drawOverlayLayer(canvas: SkCanvas, view: EditorView): void {
   'worklet';
   canvas.save();
@@ -65,6 +63,7 @@ export function drawOverlayLayer(canvas: SkCanvas, view: EditorView): void {
   drawGridLines(canvas, view);
   drawGuidelines(canvas, view);
   canvas.restore();
+  drawChartBorder(canvas, view);
   drawHeader(canvas, view, 'row');
   drawHeader(canvas, view, 'column');
   drawRegionOutlines(canvas, view);

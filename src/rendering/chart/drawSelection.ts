@@ -1,4 +1,4 @@
-import { BlurStyle, ClipOp, Skia, type SkCanvas } from '@shopify/react-native-skia';
+import { BlurStyle, ClipOp, Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { getFloatingRegion, splitRegion } from '@/domain/canvas/canvasScene';
 import { getChartRect, getRegionRect } from '@/domain/canvas/chartGrid';
@@ -30,7 +30,7 @@ function drawShadow(canvas: SkCanvas, rect: Rect): void {
 }
 
 /** Draws the selected cells where a duplicate floats, or where a nudge animation has brought them. */
-export function drawMovingCells(canvas: SkCanvas, view: EditorView): void {
+export function drawMovingCells(canvas: SkCanvas, image: SkImage, view: EditorView): void {
   'worklet';
   const { grid, viewport, selectionViewport } = view;
   const { selection, pastePosition } = view.scene;
@@ -47,7 +47,7 @@ export function drawMovingCells(canvas: SkCanvas, view: EditorView): void {
     const target = pastePosition
       ? { ...pastePosition, rowIndex: pastePosition.rowIndex + drawnRowCount }
       : part;
-    drawCellRegion(canvas, view.image, { ...view, viewport: selectionViewport }, part, target);
+    drawCellRegion(canvas, image, { ...view, viewport: selectionViewport }, part, target);
     drawnRowCount += part.rowCount;
   }
   canvas.restore();

@@ -1,5 +1,3 @@
-import type { SkImage } from '@shopify/react-native-skia';
-
 import type { CanvasScene } from '@/domain/canvas/canvasScene';
 import type { Viewport } from '@/domain/canvas/chartGrid';
 import type { ThemeColors } from '@/theme/colors';
@@ -7,10 +5,9 @@ import type { ThemeColors } from '@/theme/colors';
 import type { ChartView } from './drawChart';
 import type { LabelFont } from './labelFont';
 
-/** Everything that one frame of the Editor's canvas is drawn from, except the stroke in progress. */
+/** Everything that one frame of the Editor's canvas is drawn from, except the cells. */
 export interface EditorView extends ChartView {
   readonly scene: CanvasScene;
-  readonly image: SkImage;
   /** Positions the selection. It differs from `viewport` only while a nudge is animating. */
   readonly selectionViewport: Viewport;
   readonly colors: ThemeColors;
