@@ -9,7 +9,6 @@ export interface RemapSource {
 
 /** One old palette index in one column of one source, with the new indices that it stores and displays. */
 interface ColumnEntry {
-  readonly isUsed: boolean;
   readonly storedIndex: number | null;
   readonly displayedIndex: number | null;
 }
@@ -35,19 +34,17 @@ export function getStoredIndices({ cells, width, palette }: Chart, columnIndex: 
 }
 
 function getColumnEntries({ chart, indexMap }: RemapSource, columnIndex: number): ColumnEntry[] {
-  const usedIndices = getStoredIndices(chart, columnIndex);
   return indexMap.map((storedIndex, oldIndex) => ({
-    isUsed: usedIndices.includes(oldIndex),
     storedIndex,
     displayedIndex: indexMap[resolvePaletteIndex(chart, columnIndex, oldIndex)],
   }));
 }
 
 /** Returns each `storedIndex` whose cells must store their `displayedIndex` instead. */
-function findConflictingIndices(usedEntries: readonly ColumnEntry[]): Set<number | null> {
+function findConflictingIndices(entries: readonly ColumnEntry[]): Set<number | null> {
   const conflictingIndices = new Set<number | null>([null]);
   const overrides = new Map<number | null, number | null>();
-  for (const { storedIndex, displayedIndex } of usedEntries) {
+  for (const { storedIndex, displayedIndex } of entries) {
     if (!overrides.has(storedIndex)) overrides.set(storedIndex, displayedIndex);
     else if (overrides.get(storedIndex) !== displayedIndex) conflictingIndices.add(storedIndex);
   }
@@ -55,7 +52,7 @@ function findConflictingIndices(usedEntries: readonly ColumnEntry[]): Set<number
   // Once cells store their displayed index, that index cannot have an override either.
   // A Set's iterator also visits the values added during the loop.
   for (const index of conflictingIndices) {
-    for (const entry of usedEntries) {
+    for (const entry of entries) {
       if (entry.storedIndex === index) conflictingIndices.add(entry.displayedIndex);
     }
   }
@@ -69,14 +66,20 @@ function remapOverriddenColumn(
 ): ColumnRemap {
   const entriesBySource = sources.map((source) => getColumnEntries(source, columnIndex));
   const entries = entriesBySource.flat();
-  const usedEntries = entries.filter(({ isUsed }) => isUsed);
+  // Reading the cells is the expensive step, and it only matters if some entries conflict.
+  const canConflict = [...findConflictingIndices(entries)].some((index) => index !== null);
+  const usedEntries = canConflict
+    ? sources.flatMap(({ chart }, sourceIndex) =>
+        getStoredIndices(chart, columnIndex).map((oldIndex) => entriesBySource[sourceIndex][oldIndex]),
+      )
+    : [];
   const conflictingIndices = findConflictingIndices(usedEntries);
 
   function getCellValue({ storedIndex, displayedIndex }: ColumnEntry): number {
     return (conflictingIndices.has(storedIndex) ? displayedIndex : storedIndex) ?? 0;
   }
 
-  // Overrides that no cell uses yet are kept too, but the used entries take precedence over them.
+  // Every override is kept, also one that no cell uses yet, unless it contradicts a used entry.
   const columnPalette = new Array<number | null>(paletteSize).fill(null);
   for (const { storedIndex, displayedIndex } of entries) {
     if (storedIndex !== null && storedIndex !== displayedIndex) columnPalette[storedIndex] ??= displayedIndex;

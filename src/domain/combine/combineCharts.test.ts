@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { ChartSizeError, createChart, type Chart } from '@/domain/chart/chart';
 import { PaletteSizeError } from '@/domain/colors/paletteEdits';
+import { parseChartFile, serializeChartFile } from '@/domain/formats/chartFile';
 import { sliceColumns } from '@/domain/lines/spliceLines';
 import { chartArbitrary } from '@dev/testing/chartArbitrary';
 import { createChartFromRows, formatRows, TEST_PALETTE } from '@dev/testing/chartBuilders';
@@ -74,6 +75,16 @@ test.each([
   const chart = combineCharts(createChartFromRows(firstRows), createChartFromRows(secondRows), 'sideBySide');
 
   expect(formatRows(chart)).toEqual(rows);
+});
+
+test('a combined chart is valid in the chart file format', () => {
+  fc.assert(
+    fc.property(chartPairArbitrary, ([first, second]) => {
+      const chart = combineCharts(first, second, 'sideBySide');
+
+      expect(parseChartFile(serializeChartFile({ name: 'Band', chart })).chart).toEqual(chart);
+    }),
+  );
 });
 
 test('palettes merge by hex and keep the first yarn name of each', () => {
