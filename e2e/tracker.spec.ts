@@ -3,7 +3,13 @@ import type { Locator, Page } from '@playwright/test';
 import { getButton, launchApp, relaunchApp, tapButton, waitForStoredFile } from './support/app';
 import { expect, test } from './support/fixtures';
 import { getCenter, TouchGesture, type Point } from './support/touch';
-import { getRowHeading, getTrackerChart, openSampleTracker, weaveFromLibrary } from './support/tracker';
+import {
+  getRowHeading,
+  getTrackerChart,
+  openSampleTracker,
+  submitGoToRow,
+  weaveFromLibrary,
+} from './support/tracker';
 
 async function dragBy(page: Page, locator: Locator, offset: Point): Promise<void> {
   const { x, y } = await getCenter(locator);
@@ -74,6 +80,18 @@ test('with tap-anywhere on, scrolling and zooming a wide chart keep the row', as
 
   await expect.poll(() => counts.evaluate((element) => element.scrollTop)).toBeGreaterThan(0);
   await expect(getRowHeading(page)).toHaveText('Row 1 of 2000');
+});
+
+test('the buttons stay in place when the counts and the status change', async ({ page }) => {
+  await launchApp(page, 'large-charts');
+  await weaveFromLibrary(page, 'Wall hanging');
+  const initialBounds = await getButton(page, 'Next').boundingBox();
+
+  await submitGoToRow(page, 2000);
+  await tapButton(page, 'Next');
+  await page.getByText('End of chart').waitFor();
+
+  await expect.poll(() => getButton(page, 'Next').boundingBox()).toEqual(initialBounds);
 });
 
 test('a long press and drag reorders the charts of a project', async ({ page }) => {

@@ -31,6 +31,7 @@ test('project choice', async ({ page }) => {
 
 test('project and tracker with long names', async ({ page }) => {
   await launchApp(page, 'long-text');
+  await captureScreenshot(page, 'project-continue-card-long-text');
   await tapButton(page, /^Matching straps/);
   await captureScreenshot(page, 'project-long-text');
   await tapButton(page, /^Continue Grandmother/);

@@ -45,7 +45,7 @@ test('tracker with a pebble row', async ({ page }) => {
 test('tracker with offset rows', async ({ page }) => {
   await launchApp(page, 'examples');
   await tapButton(page, 'Running key');
-  await tapButton(page, 'More');
+  await tapButton(page, 'Actions for Running key');
   await page.getByRole('switch', { name: 'Offset rows' }).first().tap();
   await page.keyboard.press('Escape');
   await tapButton(page, 'Weave');
@@ -61,6 +61,22 @@ test('tracker with a 400×2000 chart', async ({ page }) => {
   await tapButton(page, 'Set repeat');
   await tapButton(page, 'Next');
   await captureScreenshot(page, 'tracker-wide');
+  await tapButton(page, 'Zoom in');
+  await page.getByLabel('Block counts').getByRole('button').nth(11).tap();
+  await captureScreenshot(page, 'tracker-wide-zoomed');
+});
+
+test('tracker while the chart loads', async ({ page }) => {
+  await launchApp(page, 'chart-loading');
+  await tapButton(page, /^Continue weaving/);
+  await captureScreenshot(page, 'tracker-loading');
+});
+
+test('tracker after rotation', async ({ page }) => {
+  await openSampleTracker(page);
+  await page.getByLabel('Block counts').getByRole('button').nth(3).tap();
+  await page.setViewportSize(await page.evaluate(() => ({ width: innerHeight, height: innerWidth })));
+  await captureScreenshot(page, 'tracker-rotated');
 });
 
 test('tracker with a damaged chart', async ({ page }) => {

@@ -1,13 +1,11 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { TrackerHeader } from '@/components/tracker/TrackerHeader';
 import { TrackerSkeleton } from '@/components/tracker/TrackerSkeleton';
 import { TrackerWorkspace } from '@/components/tracker/TrackerWorkspace';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { ChartErrorScreen } from '@/components/ui/ChartErrorScreen';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { findChartSummary, findProject } from '@/domain/library/library';
 import { findNextChart } from '@/domain/tracking/progress';
@@ -17,7 +15,6 @@ import { useChart } from '@/hooks/useChart';
 import type { ScreenProps } from '@/types/navigation';
 
 export function TrackerScreen({ route, navigation }: ScreenProps<'Tracker'>): ReactElement {
-  const { t } = useTranslation();
   const { libraryStore, settingsStore } = useRuntime();
   const { projectId, chartId } = route.params;
   const library = useStore(libraryStore, (state) => state.library);
@@ -27,20 +24,12 @@ export function TrackerScreen({ route, navigation }: ScreenProps<'Tracker'>): Re
   const [isTapAnywhereEnabled, setIsTapAnywhereEnabled] = useState(settingsStore.getState().tapAnywhere);
   useWakeLock();
 
-  if (loadState.status !== 'ready' || !project || !summary) {
+  if (loadState.status === 'failed' || !project || !summary) return <ChartErrorScreen />;
+  if (loadState.status === 'loading') {
     return (
       <Screen>
-        <ScreenHeader title={summary?.name} subtitle={project?.name} />
-        {loadState.status === 'loading' ? (
-          <TrackerSkeleton />
-        ) : (
-          <EmptyState
-            icon={TriangleAlert}
-            tone="danger"
-            title={t('common.chartError.title')}
-            message={t('common.chartError.message')}
-          />
-        )}
+        <TrackerHeader project={project} summary={summary} />
+        <TrackerSkeleton />
       </Screen>
     );
   }

@@ -33,6 +33,7 @@ export function ContinueWeavingCard(): ReactElement | null {
   if (!position) return null;
 
   const { project, summary, rowIndex } = position;
+  const showsChartName = summary.name !== project.name;
   const tint = getCardTint(summary.accentHex, colorScheme);
   const rowText = t('tracker.rowOf', {
     rowNumber: getRowNumber(summary, rowIndex),
@@ -63,18 +64,13 @@ export function ContinueWeavingCard(): ReactElement | null {
             {project.name}
           </AppText>
           <View style={styles.details}>
-            {summary.name !== project.name && (
-              <>
-                <AppText variant="caption" color="textMuted" isCompact style={styles.chartName}>
-                  {summary.name}
-                </AppText>
-                <AppText variant="caption" color="textMuted" isCompact>
-                  ·
-                </AppText>
-              </>
+            {showsChartName && (
+              <AppText variant="caption" color="textMuted" isCompact style={styles.chartName}>
+                {summary.name}
+              </AppText>
             )}
-            <AppText variant="caption" color="textMuted" isCompact>
-              {rowText}
+            <AppText variant="caption" color="textMuted" isCompact style={styles.rowText}>
+              {showsChartName ? `· ${rowText}` : rowText}
             </AppText>
           </View>
           <ProgressBar
@@ -106,6 +102,7 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   details: { flexDirection: 'row', gap: SPACING.xs },
   chartName: { flexShrink: 1 },
+  rowText: { flexShrink: 0 },
   progress: { marginTop: 6 },
   playBadge: {
     width: MIN_TOUCH_SIZE,

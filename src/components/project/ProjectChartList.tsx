@@ -14,6 +14,7 @@ import { TITLE_COLLAPSE_OFFSET } from '@/components/ui/CollapsingHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { ChartSummary, Project } from '@/domain/library/library';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { HEADER_HEIGHT, MAX_CONTENT_WIDTH, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
 import { AddChartsButton } from './AddChartsButton';
@@ -40,6 +41,7 @@ export function ProjectChartList({
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
   const { width: windowWidth } = useWindowDimensions();
+  const windowLayout = useWindowLayout();
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_DELAY_MS), []);
   const wasCollapsed = useSharedValue(false);
   const headerHeight = insets.top + HEADER_HEIGHT;
@@ -54,7 +56,7 @@ export function ProjectChartList({
 
   const emptyState = (
     <EmptyState
-      illustration={<BandFan />}
+      illustration={windowLayout !== 'phoneLandscape' && <BandFan />}
       title={t('tracker.project.emptyTitle')}
       message={t('tracker.project.emptyMessage')}
     >

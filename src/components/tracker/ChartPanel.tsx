@@ -2,16 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Chart } from '@/domain/chart/chart';
+import { clampNumber } from '@/domain/clampNumber';
 import type { ColorRun, CountDirection } from '@/domain/tracking/colorRuns';
 import type { DisplayedPosition } from '@/domain/tracking/displayedPosition';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SPACING } from '@/theme/layout';
 
 import { PositionOverview } from './PositionOverview';
 import { TrackerChart } from './TrackerChart';
 
+const MIN_OVERVIEW_WIDTH = 32;
+const MAX_OVERVIEW_WIDTH = 72;
 const OVERVIEW_HEIGHT_RATIO = 0.68;
+/** Height divided by width. */
+const MAX_OVERVIEW_ELONGATION = 6;
 
 interface ChartPanelProps {
   chartId: string;
@@ -28,9 +32,12 @@ export function ChartPanel({
   countDirection,
   highlightedRun,
 }: ChartPanelProps): ReactElement {
-  const isTablet = useWindowLayout() === 'tablet';
   const { size, onLayout } = useLayoutSize();
   const { rowIndex, repeatRange } = position;
+  const overviewWidth = Math.round(clampNumber(size.width / 10, MIN_OVERVIEW_WIDTH, MAX_OVERVIEW_WIDTH));
+  const overviewHeight = Math.round(
+    Math.min(size.height * OVERVIEW_HEIGHT_RATIO, overviewWidth * MAX_OVERVIEW_ELONGATION),
+  );
 
   return (
     <View onLayout={onLayout} style={styles.panel}>
@@ -46,8 +53,8 @@ export function ChartPanel({
           numbering={chart}
           rowIndex={rowIndex}
           repeatRange={repeatRange}
-          width={isTablet ? 72 : 36}
-          height={Math.round(size.height * OVERVIEW_HEIGHT_RATIO)}
+          width={overviewWidth}
+          height={overviewHeight}
         />
       </View>
     </View>

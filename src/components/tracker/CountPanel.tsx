@@ -17,7 +17,7 @@ import { TapArea } from './TapArea';
 const FONT_SIZE_RANGES: Record<WindowLayout, FontSizeRange> = {
   phone: { minFontSize: 19, maxFontSize: 26 },
   phoneLandscape: { minFontSize: 19, maxFontSize: 32 },
-  tablet: { minFontSize: 24, maxFontSize: 44 },
+  tablet: { minFontSize: 24, maxFontSize: 42 },
 };
 
 interface CountPanelProps {

@@ -31,7 +31,7 @@ export function GoToRowSheet({ tracker }: { tracker: Tracker }): ReactElement {
     closeSheet();
     if (rowNumber === previousNumber) return;
     tracker.offerUndo(
-      t('tracker.goToRow.done', { previousNumber, rowNumber }),
+      t('tracker.status.moved', { previousNumber, rowNumber }),
       goToRow(runtime, tracker.target, rowNumber),
     );
   }

@@ -58,7 +58,9 @@ export function RepeatSheet({ chart, tracker }: RepeatSheetProps): ReactElement 
   const submitForm = handleSubmit((range) => {
     closeSheet();
     const change = setRepeat(runtime, target, range);
-    if (!containsNumber(range, position.rowNumber)) tracker.offerUndo(t('tracker.repeat.moved'), change);
+    if (containsNumber(range, position.rowNumber)) return;
+    const rowNumbers = { previousNumber: position.rowNumber, rowNumber: range.firstNumber };
+    tracker.offerUndo(t('tracker.status.moved', rowNumbers), change);
   });
 
   const footer = (

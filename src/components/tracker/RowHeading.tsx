@@ -1,32 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenSheet } from '@/contexts/SheetContext';
 import type { Tracker } from '@/hooks/tracker/useTracker';
-import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { RepeatCountSheet } from './RepeatCountSheet';
 
+const LONG_NUMBER_MIN_WINDOW_WIDTH = 1000;
+
 export function RowHeading({ tracker }: { tracker: Tracker }): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const isTablet = useWindowLayout() === 'tablet';
+  const { width: windowWidth } = useWindowDimensions();
   const { rowNumber, rowCount, repeatRange, repeatCount } = tracker.position;
   // The size depends on the chart and not on the current row, so it stays constant while weaving.
-  const hasLongNumbers = rowCount >= 100;
+  const fitsDisplaySize = rowCount < 100 || windowWidth >= LONG_NUMBER_MIN_WINDOW_WIDTH;
 
   return (
     <View style={styles.heading}>
       <AppText
         role="heading"
-        variant={hasLongNumbers && !isTablet ? 'title' : 'display'}
+        variant={fitsDisplaySize ? 'display' : 'title'}
+        maxFontSizeMultiplier={1}
         numberOfLines={1}
-        adjustsFontSizeToFit
+
         style={styles.rowText}
       >
         {t('tracker.row', { rowNumber })}{' '}
@@ -62,12 +64,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  rowText: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  // The large shrink factor wraps the counter before the row number shrinks.
+  rowText: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   repeatCount: {
-    minWidth: 72,
     minHeight: MIN_TOUCH_SIZE,
-    flexShrink: 1000,
+    flexShrink: 1,
     justifyContent: 'flex-end',
     paddingBottom: 6,
   },

@@ -36,7 +36,6 @@ export function TrackerOptions({
         label={repeatRange ? t('tracker.repeat.range', { ...repeatRange }) : t('tracker.repeat.title')}
         isActive={repeatRange !== null}
         onPress={() => openSheet(<RepeatSheet chart={chart} tracker={tracker} />)}
-        style={styles.pill}
       />
       <Pill
         icon={Pointer}
@@ -45,7 +44,7 @@ export function TrackerOptions({
         aria-checked={isTapAnywhereEnabled}
         isActive={isTapAnywhereEnabled}
         onPress={() => onTapAnywhereChange(!isTapAnywhereEnabled)}
-        style={styles.pill}
+        style={styles.toggle}
       />
     </View>
   );
@@ -53,5 +52,5 @@ export function TrackerOptions({
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 6 },
-  pill: { flexShrink: 1 },
+  toggle: { flexShrink: 1 },
 });

@@ -36,7 +36,7 @@ export function TrackerStatus({
         tone="success"
         title={t('tracker.status.endOfChart')}
         message={nextChart && t('tracker.status.upNext', { name: nextChart.name })}
-        messageLineCount={1}
+        isCompact
         action={
           nextChart && { label: t('tracker.status.nextChart'), onPress: () => onOpenChart(nextChart.id) }
         }
@@ -45,7 +45,7 @@ export function TrackerStatus({
   }
   if (notice?.type === 'undo') {
     const undoAction = { label: t('common.undo'), onPress: () => tracker.undoChange(notice.change) };
-    return <Banner icon={CornerDownRight} message={notice.message} action={undoAction} />;
+    return <Banner icon={CornerDownRight} message={notice.message} action={undoAction} isCompact />;
   }
   if (lastWovenAt === null || sessionStartRow === null) return null;
 

@@ -1,12 +1,7 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useOpenSheet } from '@/contexts/SheetContext';
 import type { Chart } from '@/domain/chart/chart';
 import type { ChartSummary, Project } from '@/domain/library/library';
 import type { ColorRun } from '@/domain/tracking/colorRuns';
@@ -22,7 +17,7 @@ import { CountPanel } from './CountPanel';
 import { RowHeading } from './RowHeading';
 import { StepButtons } from './StepButtons';
 import { TapArea } from './TapArea';
-import { TrackerMenuSheet } from './TrackerMenuSheet';
+import { TrackerHeader } from './TrackerHeader';
 import { TrackerOptions } from './TrackerOptions';
 import { TrackerStatus } from './TrackerStatus';
 
@@ -46,8 +41,6 @@ export function TrackerWorkspace({
   onTapAnywhereChange,
   onOpenChart,
 }: TrackerWorkspaceProps): ReactElement {
-  const { t } = useTranslation();
-  const openSheet = useOpenSheet();
   const insets = useSafeAreaInsets();
   const windowLayout = useWindowLayout();
   const tracker = useTracker({ projectId: project.id, chartId: summary.id }, chart);
@@ -78,17 +71,8 @@ export function TrackerWorkspace({
         { paddingBottom: Math.max(insets.bottom, SPACING.md) },
       ]}
     >
-      <TapArea onTap={handleTap} style={hasSidePanel ? styles.mainPanel : styles.topPanel}>
-        <ScreenHeader
-          title={summary.name}
-          subtitle={project.name === summary.name ? t(`common.weaveTypes.${chart.weaveType}`) : project.name}
-        >
-          <IconButton
-            icon={Ellipsis}
-            label={t('common.more')}
-            onPress={() => openSheet(<TrackerMenuSheet chartName={summary.name} tracker={tracker} />)}
-          />
-        </ScreenHeader>
+      <TapArea onTap={handleTap} style={styles.chartPanel}>
+        <TrackerHeader project={project} summary={summary} tracker={tracker} />
         <View style={styles.chartColumn}>
           {!hasSidePanel && heading}
           {!hasSidePanel && options}
@@ -102,13 +86,7 @@ export function TrackerWorkspace({
           {windowLayout === 'phoneLandscape' && options}
         </View>
       </TapArea>
-      <View
-        style={
-          hasSidePanel
-            ? [styles.sidePanel, windowLayout === 'tablet' && styles.tabletSidePanel]
-            : styles.bottomPanel
-        }
-      >
+      <View style={countPanelStyles[windowLayout]}>
         {hasSidePanel && (
           <TapArea onTap={handleTap} style={styles.sideHeading}>
             {heading}
@@ -138,12 +116,14 @@ export function TrackerWorkspace({
 const styles = StyleSheet.create({
   workspace: { flex: 1 },
   horizontal: { flexDirection: 'row' },
-  topPanel: { flex: 11 },
-  bottomPanel: { flex: 9 },
-  mainPanel: { flex: 1 },
-  sidePanel: { width: '50%' },
-  tabletSidePanel: { width: '42%', minWidth: 380 },
+  chartPanel: { flex: 1, minWidth: 312 },
   chartColumn: { flex: 1, paddingHorizontal: SCREEN_MARGIN },
   sideHeading: { paddingTop: SPACING.xs, paddingHorizontal: SCREEN_MARGIN },
   status: { minHeight: 28, justifyContent: 'center', paddingVertical: 6, paddingHorizontal: SCREEN_MARGIN },
+});
+
+const countPanelStyles = StyleSheet.create({
+  phone: { height: '45.5%' },
+  phoneLandscape: { width: '55%', flexShrink: 1 },
+  tablet: { width: '42%', minWidth: 340 },
 });

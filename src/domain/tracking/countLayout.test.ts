@@ -40,3 +40,13 @@ test('400 counts overflow in order, at the largest font size that adds no line',
   expect(layout).toMatchObject({ fontSize: 21, hasOverflow: true });
   expect(layout.lines.flat()).toEqual(runs);
 });
+
+test('a narrow panel decreases the font size until three counts fit on a line', () => {
+  const layout = layOutCounts(
+    createRuns(6),
+    { width: 308, height: 900 },
+    { minFontSize: 24, maxFontSize: 42 },
+  );
+
+  expect(layout.lines.map((line) => line.length)).toEqual([3, 3]);
+});

@@ -5,6 +5,7 @@ import type { ColorRun } from './colorRuns';
 export const COUNT_CHIP_GAP = 6;
 
 const MIN_CHIP_HEIGHT = 44;
+const MIN_CHIPS_PER_LINE = 3;
 
 /** In multiples of the font size. The base width covers the swatch and the padding. */
 const CHIP_BASE_WIDTH = 1.9;
@@ -24,16 +25,16 @@ export interface CountLayout {
   readonly hasOverflow: boolean;
 }
 
+function getChipWidth(digitCount: number, fontSize: number): number {
+  return Math.round(fontSize * (CHIP_BASE_WIDTH + digitCount * DIGIT_WIDTH));
+}
+
 function getChipHeight(fontSize: number): number {
   return Math.max(MIN_CHIP_HEIGHT, Math.round(2 * fontSize));
 }
 
 export function getChipSize(run: ColorRun, fontSize: number): Size {
-  const digitCount = String(run.length).length;
-  return {
-    width: Math.round(fontSize * (CHIP_BASE_WIDTH + digitCount * DIGIT_WIDTH)),
-    height: getChipHeight(fontSize),
-  };
+  return { width: getChipWidth(String(run.length).length, fontSize), height: getChipHeight(fontSize) };
 }
 
 function wrapRuns(runs: readonly ColorRun[], size: Size, fontSize: number): CountLayout {
@@ -63,7 +64,8 @@ export function layOutCounts(
   const maxHeight = Math.max(size.height, smallestLayout.height);
   for (let fontSize = maxFontSize; fontSize > minFontSize; fontSize--) {
     const layout = wrapRuns(runs, size, fontSize);
-    if (layout.height <= maxHeight) return layout;
+    const chipsPerLine = (size.width + COUNT_CHIP_GAP) / (getChipWidth(1, fontSize) + COUNT_CHIP_GAP);
+    if (layout.height <= maxHeight && chipsPerLine >= MIN_CHIPS_PER_LINE) return layout;
   }
   return smallestLayout;
 }

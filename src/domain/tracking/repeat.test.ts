@@ -1,8 +1,9 @@
 import { ZodError } from 'zod';
 
 import type { RowNumbering } from '@/domain/chart/rowNumbers';
+import { createChartFromRows, formatRows } from '@dev/testing/chartBuilders';
 
-import { applyRepeat, getRepeatRange, suggestRepeatRange } from './repeat';
+import { applyRepeat, cropToRepeat, getRepeatRange, suggestRepeatRange } from './repeat';
 
 const TOP_DOWN: RowNumbering = { height: 12, rowDirection: 'topDown' };
 const BOTTOM_UP: RowNumbering = { height: 12, rowDirection: 'bottomUp' };
@@ -55,3 +56,9 @@ test.each([
     expect(suggestRepeatRange(40, 16, rowNumber)).toEqual({ firstNumber, lastNumber });
   },
 );
+
+test('cropToRepeat counts row numbers from the bottom of a bottomUp chart', () => {
+  const chart = createChartFromRows(['A', 'B', 'C', 'D'], { rowDirection: 'bottomUp' });
+
+  expect(formatRows(cropToRepeat(chart, { firstNumber: 1, lastNumber: 2 }))).toEqual(['C', 'D']);
+});

@@ -1,0 +1,36 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useOpenSheet } from '@/contexts/SheetContext';
+import type { ChartSummary, Project } from '@/domain/library/library';
+import type { Tracker } from '@/hooks/tracker/useTracker';
+
+import { TrackerMenuSheet } from './TrackerMenuSheet';
+
+interface TrackerHeaderProps {
+  project: Project;
+  summary: ChartSummary;
+  /** Undefined while the chart loads. */
+  tracker?: Tracker;
+}
+
+export function TrackerHeader({ project, summary, tracker }: TrackerHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const subtitle = project.name === summary.name ? t(`common.weaveTypes.${summary.weaveType}`) : project.name;
+
+  return (
+    <ScreenHeader title={summary.name} subtitle={subtitle}>
+      {tracker && (
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.more')}
+          onPress={() => openSheet(<TrackerMenuSheet chartName={summary.name} tracker={tracker} />)}
+        />
+      )}
+    </ScreenHeader>
+  );
+}
