@@ -18,7 +18,10 @@ export interface CanvasSize extends Size {
 function createViewportScene(canvasSize: CanvasSize, shape: GridShape): ViewportScene {
   const { width, height, hasOffsetRows = false } = shape;
   const grid: ChartGrid = { width, height, hasOffsetRows, rowDirection: 'topDown', guidePositions: [] };
-  return { grid, layout: getCanvasLayout({ bottomInset: 0, fontScale: 1, ...canvasSize }, height) };
+  return {
+    grid,
+    layout: getCanvasLayout({ bottomInset: 0, rightInset: 0, fontScale: 1, ...canvasSize }, height),
+  };
 }
 
 /** Returns the center of `cell` on a canvas that has not been zoomed or scrolled. */

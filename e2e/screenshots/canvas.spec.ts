@@ -65,3 +65,11 @@ test('largest chart', async ({ page }) => {
   await tapButton(page, 'Zoom to fit');
   await captureScreenshot(page, 'canvas-largest-fitted');
 });
+
+test('offset rows', async ({ page }) => {
+  await openChart(page, 'examples', 'Running key');
+  await tapButton(page, 'Actions for Running key');
+  await page.getByRole('switch', { name: 'Offset rows' }).first().tap();
+  await page.keyboard.press('Escape');
+  await captureScreenshot(page, 'canvas-offset-rows');
+});

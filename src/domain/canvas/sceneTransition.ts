@@ -53,11 +53,14 @@ export function getScrollTarget(
 ): Viewport | null {
   'worklet';
   const focusRegion = getFocusRegion(next);
-  const heightChange = next.layout.uncoveredArea.height - previous.layout.uncoveredArea.height;
-  if (focusRegion && (heightChange < 0 || !areRegionsEqual(focusRegion, getFocusRegion(previous)))) {
+  const { width, height } = next.layout.uncoveredArea;
+  const previousArea = previous.layout.uncoveredArea;
+  const hasAreaChanged = width !== previousArea.width || height !== previousArea.height;
+  const hasAreaShrunk = width < previousArea.width || height < previousArea.height;
+  if (focusRegion && (hasAreaShrunk || !areRegionsEqual(focusRegion, getFocusRegion(previous)))) {
     return revealRegion(next, viewport, focusRegion);
   }
-  return heightChange > 0 ? clampViewport(next, viewport) : null;
+  return hasAreaChanged ? clampViewport(next, viewport) : null;
 }
 
 /**

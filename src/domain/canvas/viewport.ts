@@ -5,8 +5,11 @@ import type { CanvasScene } from './canvasScene';
 import { getDrawnWidth, getRegionRect, type Viewport } from './chartGrid';
 import type { Point } from './geometry';
 
-export const MAX_CELL_SIZE = 64;
+const MAX_CELL_SIZE = 64;
 const MAX_DEFAULT_CELL_SIZE = 30;
+/** A phone in landscape would show only ten rows at the usual maximum. */
+const SHORT_CANVAS_MAX_DEFAULT_CELL_SIZE = 20;
+const SHORT_CANVAS_MAX_HEIGHT = 340;
 /** A chart that fits the width only with smaller cells opens at `SCROLLING_CELL_SIZE` instead. */
 const MIN_DEFAULT_CELL_SIZE = 7;
 const SCROLLING_CELL_SIZE = 16;
@@ -26,7 +29,10 @@ export interface ScrollLimits {
 
 function getWidthFitCellSize({ grid, layout }: ViewportScene): number {
   'worklet';
-  return Math.min((layout.cellArea.width - CHART_MARGIN) / getDrawnWidth(grid), MAX_DEFAULT_CELL_SIZE);
+  const { width, height } = layout.cellArea;
+  const isShort = height < SHORT_CANVAS_MAX_HEIGHT && height < width;
+  const maxCellSize = isShort ? SHORT_CANVAS_MAX_DEFAULT_CELL_SIZE : MAX_DEFAULT_CELL_SIZE;
+  return Math.min((width - CHART_MARGIN) / getDrawnWidth(grid), maxCellSize);
 }
 
 export function getDefaultCellSize(scene: ViewportScene): number {

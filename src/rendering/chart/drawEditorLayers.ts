@@ -1,14 +1,14 @@
 import { ClipOp, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { getChartRect, getRegionRect } from '@/domain/canvas/chartGrid';
-import { inflateRect } from '@/domain/canvas/geometry';
+import { inflateRect, intersectRects } from '@/domain/canvas/geometry';
 import type { Selection } from '@/domain/chart/selection';
 
 import { drawCells, drawGridLines, drawGuidelines } from './drawChart';
 import { drawHeader } from './drawHeaders';
 import { drawMovingCells, drawRegionOutlines, drawSelectionHandles } from './drawSelection';
 import type { EditorView } from './editorView';
-import { createAliasedPaint, createStrokePaint } from './paints';
+import { createAliasedPaint } from './paints';
 
 export interface CellLayer {
   readonly view: EditorView;
@@ -17,14 +17,11 @@ export interface CellLayer {
   readonly strokeRegions: readonly Selection[];
 }
 
-/** Separates the chart from a background of its own color. */
+/** Separates the chart from a background of its own color. The cells cover all but its rim. */
 function drawChartBorder(canvas: SkCanvas, { grid, viewport, bounds, colors }: EditorView): void {
   'worklet';
-  const paint = createStrokePaint(colors.outline, 1);
-  canvas.save();
-  canvas.clipRect(inflateRect(bounds, 1), ClipOp.Intersect, false);
-  canvas.drawRect(inflateRect(getChartRect(grid, viewport), 0.5), paint);
-  canvas.restore();
+  const paint = createAliasedPaint(colors.outline);
+  canvas.drawRect(inflateRect(intersectRects(getChartRect(grid, viewport), bounds), 1), paint);
   paint.dispose();
 }
 
@@ -47,6 +44,7 @@ function drawStroke(canvas: SkCanvas, view: EditorView, regions: readonly Select
 
 export function drawCellLayer(canvas: SkCanvas, { view, image, strokeRegions }: CellLayer): void {
   'worklet';
+  drawChartBorder(canvas, view);
   canvas.save();
   canvas.clipRect(view.bounds, ClipOp.Intersect, false);
   drawCells(canvas, image, view);
@@ -63,7 +61,6 @@ export function drawOverlayLayer(canvas: SkCanvas, view: EditorView): void {
   drawGridLines(canvas, view);
   drawGuidelines(canvas, view);
   canvas.restore();
-  drawChartBorder(canvas, view);
   drawHeader(canvas, view, 'row');
   drawHeader(canvas, view, 'column');
   drawRegionOutlines(canvas, view);

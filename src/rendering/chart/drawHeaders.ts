@@ -9,7 +9,13 @@ import { clipRegion } from '@/domain/chart/selection';
 import { clampNumber } from '@/domain/clampNumber';
 
 import type { EditorView } from './editorView';
-import { BASELINE_OFFSET_RATIO, getLabelWidth } from './labelFont';
+import {
+  BASELINE_OFFSET_RATIO,
+  drawLabelRun,
+  getLabelWidth,
+  type LabelFont,
+  type PositionedLabel,
+} from './labelFont';
 import { createFillPaint } from './paints';
 
 const ROW_LABEL_MARGIN = 6;
@@ -19,6 +25,10 @@ const HIGHLIGHT_INSET = 3;
 const HIGHLIGHT_OPACITY = 0.14;
 const HIGHLIGHT_RADIUS = 6;
 const OVERRIDE_MARK_HEIGHT = 3;
+
+interface LineLabel extends PositionedLabel {
+  readonly lineIndex: number;
+}
 
 function getActiveRanges({ scene, grid }: EditorView, axis: Axis): IndexRange[] {
   'worklet';
@@ -54,40 +64,46 @@ function drawRangeHighlights(canvas: SkCanvas, view: EditorView, axis: Axis, hea
   paint.dispose();
 }
 
-function drawLabels(canvas: SkCanvas, view: EditorView, axis: Axis, headerRect: Rect): void {
+function layOutLabels(view: EditorView, labelFont: LabelFont, axis: Axis, headerRect: Rect): LineLabel[] {
   'worklet';
-  const { grid, viewport, bounds, labelFont } = view;
-  if (!labelFont) return;
+  const { grid, viewport, bounds } = view;
   const isRowAxis = axis === 'row';
   const visibleRange = (isRowAxis ? getVisibleRowRange : getVisibleColumnRange)(grid, viewport, bounds);
   const minSpacing = isRowAxis
     ? labelFont.size * LINE_HEIGHT_RATIO
     : String(grid.width).length * labelFont.digitWidths[0] + COLUMN_LABEL_GAP;
-  const activeRanges = getActiveRanges(view, axis);
-  const paint = createFillPaint(view.colors.textMuted);
-  const activePaint = createFillPaint(view.colors.accent);
+  const labels = getHeaderLabels(grid, axis, visibleRange, minSpacing / viewport.cellSize);
 
-  for (const { lineIndex, lineNumber } of getHeaderLabels(
-    grid,
-    axis,
-    visibleRange,
-    minSpacing / viewport.cellSize,
-  )) {
-    const label = String(lineNumber);
-    const labelWidth = getLabelWidth(labelFont, label);
+  return labels.map(({ lineIndex, lineNumber }) => {
+    const digits = String(lineNumber);
+    const labelWidth = getLabelWidth(labelFont, digits);
     const centerOffset = (lineIndex + 0.5) * viewport.cellSize;
     const x = isRowAxis
       ? headerRect.x + headerRect.width - ROW_LABEL_MARGIN - labelWidth
       : viewport.x + centerOffset - labelWidth / 2;
     const centerY = isRowAxis ? viewport.y + centerOffset : headerRect.height / 2;
-    const baselineY = centerY + labelFont.size * BASELINE_OFFSET_RATIO;
-    const isActive = activeRanges.some(
-      ({ startIndex, endIndex }) => lineIndex >= startIndex && lineIndex < endIndex,
-    );
-    canvas.drawText(label, x, baselineY, isActive ? activePaint : paint, labelFont.font);
+    return { lineIndex, digits, x, y: centerY + labelFont.size * BASELINE_OFFSET_RATIO };
+  });
+}
+
+function drawLabels(canvas: SkCanvas, view: EditorView, axis: Axis, headerRect: Rect): void {
+  'worklet';
+  const { colors, labelFont } = view;
+  if (!labelFont) return;
+  const labels = layOutLabels(view, labelFont, axis, headerRect);
+  const activeRanges = getActiveRanges(view, axis);
+  const isActive = ({ lineIndex }: LineLabel): boolean =>
+    activeRanges.some(({ startIndex, endIndex }) => lineIndex >= startIndex && lineIndex < endIndex);
+
+  const runs = [
+    { color: colors.textMuted, runLabels: labels.filter((label) => !isActive(label)) },
+    { color: colors.accent, runLabels: labels.filter(isActive) },
+  ];
+  for (const { color, runLabels } of runs) {
+    const paint = createFillPaint(color);
+    drawLabelRun(canvas, labelFont, runLabels, paint);
+    paint.dispose();
   }
-  paint.dispose();
-  activePaint.dispose();
 }
 
 function drawOverrideMarks(canvas: SkCanvas, { scene, grid, viewport, bounds, colors }: EditorView): void {
