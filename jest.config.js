@@ -41,7 +41,10 @@ function createPlatformProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: {
       ...pathAliases,
+      // Metro bundles these from their source, where the worklet plugin finds their callbacks.
       '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
