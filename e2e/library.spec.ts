@@ -114,6 +114,18 @@ for (const name of ['Running key', 'Inkle']) {
   });
 }
 
+test('a new folder is scrolled into view', async ({ page }) => {
+  await launchApp(page, 'examples');
+  await tapButton(page, 'Show as list');
+  await tapButton(page, 'Sort: Manual');
+  await page.getByRole('radio', { name: 'Name' }).tap();
+  await tapButton(page, 'Done');
+
+  await createFolder(page, 'Zigzags');
+
+  await expect(getItem(page, 'Zigzags')).toBeInViewport({ ratio: 1 });
+});
+
 test('in a long folder, a drag scrolls at the edge and can still drop on the breadcrumb', async ({
   page,
 }) => {

@@ -7,6 +7,8 @@ function isLockedScrollView(element: Element): boolean {
 }
 
 function isInLockedScrollView(event: Event): boolean {
+  // Reading computed styles would cost 0.5 ms per paint move.
+  if (event.target instanceof HTMLCanvasElement) return false;
   return event.composedPath().some((target) => target instanceof Element && isLockedScrollView(target));
 }
 

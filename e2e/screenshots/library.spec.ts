@@ -40,12 +40,19 @@ test('layouts, search and selection', async ({ page }) => {
 test('item sheets', async ({ page }) => {
   await launchApp(page, 'examples');
   await tapButton(page, 'Sort: Manual');
+  await captureScreenshot(page, 'library-sort-manual');
   await page.getByRole('radio', { name: 'Name' }).tap();
   await captureScreenshot(page, 'library-sort');
   await tapButton(page, 'Done');
+  const gesture = await liftItem(page, 'Diamond path');
+  await gesture.movePointers([await getItemPoint(page, 'Camera strap', 0.1, 0.3)], 1);
+  await gesture.releasePointers();
+  await captureScreenshot(page, 'library-switch-to-manual');
+  await tapButton(page, 'Cancel');
   await tapButton(page, 'Actions for Diamond path');
   await captureScreenshot(page, 'library-item-menu');
   await tapButton(page, 'Move');
+  await captureScreenshot(page, 'library-move-source');
   await tapButton(page, 'Inkle');
   await captureScreenshot(page, 'library-move');
   await tapButton(page, 'Move here');
@@ -53,6 +60,16 @@ test('item sheets', async ({ page }) => {
   await tapButton(page, 'Actions for Fern');
   await tapButton(page, 'Rename');
   await captureScreenshot(page, 'library-rename');
+});
+
+test('the chart picker', async ({ page }) => {
+  await launchApp(page, 'examples');
+  await getItem(page, 'Camera strap').tap();
+  await tapButton(page, 'Add charts');
+  await captureScreenshot(page, 'library-chart-picker');
+  await page.getByRole('searchbox').fill('b');
+  await page.getByRole('checkbox').first().tap();
+  await captureScreenshot(page, 'library-chart-picker-search');
 });
 
 test('dragging in the grid', async ({ page }) => {

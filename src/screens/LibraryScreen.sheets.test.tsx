@@ -35,11 +35,11 @@ describe('adding items', () => {
   });
 
   test.each([
-    ['Name', '  ', 'Enter a name.'],
-    ['Name', 'a'.repeat(81), 'Use 80 characters or fewer.'],
-    ['Columns', '401', 'Enter a number from 1 to 400.'],
-    ['Rows', '', 'Enter a number from 1 to 2000.'],
-  ])('a new chart is refused with %s "%s"', async (label, text, expectedError) => {
+    ['a blank name', 'Name', '  ', 'Enter a name.'],
+    ['an 81-character name', 'Name', 'a'.repeat(81), 'Use 80 characters or fewer.'],
+    ['401 columns', 'Columns', '401', 'Enter a number from 1 to 400.'],
+    ['no row count', 'Rows', '', 'Enter a number from 1 to 2000.'],
+  ])('a new chart is refused with %s', async (_, label, text, expectedError) => {
     await renderApp();
     await pressButton('New chart');
     await enterText('Name', 'Test');
@@ -179,6 +179,19 @@ describe('the item menu', () => {
     await pressButton('Delete');
     expect(getItemNames()).toEqual(['Inkle', 'Fern', 'Gift']);
   });
+});
+
+test('the chart picker keeps a choice that a later search hides', async () => {
+  await renderLibrary();
+  await pressButton('Gift');
+  await pressButton('Add charts');
+  await pressControl('checkbox', 'Key');
+  await enterText('Search charts', 'tablet');
+
+  await pressButton('Add 1 chart');
+
+  await pressButton('Back');
+  expect(within(screen.getByRole('button', { name: 'Gift' })).getByText('3 charts')).toBeOnTheScreen();
 });
 
 describe('selection', () => {

@@ -57,6 +57,17 @@ describe('folders', () => {
     expect(getItemNames()).toEqual(ROOT_NAMES);
   });
 
+  test('a change in the Editor renders in the library only on return', async () => {
+    await renderLibrary();
+    await pressButton('Key');
+
+    await pressControl('switch', 'Lock');
+
+    expect(screen.queryByHintText(/Locked/, { includeHiddenElements: true })).toBeNull();
+    await pressButton('Back');
+    expect(screen.getByHintText('Chart · 3×1 · Pickup · Locked')).toBeOnTheScreen();
+  });
+
   test('a folder of 5,000 items mounts only those near the viewport', async () => {
     const folders = Array.from({ length: 4996 }, (_, index) => buildFolder(`Folder ${index}`));
 

@@ -1,6 +1,7 @@
 import { createProject } from '@/actions/project/projects';
 import type { Runtime } from '@/actions/runtime';
 import { addChart, loadChart } from '@/actions/storage/charts';
+import { mapWithProgress } from '@/actions/storage/longTask';
 import type { Chart } from '@/domain/chart/chart';
 import { getParentId, type LibraryItem } from '@/domain/library/library';
 import { getAvailableName, getSiblingNames } from '@/domain/library/names';
@@ -72,11 +73,11 @@ export async function duplicateItem(runtime: Runtime, itemId: string): Promise<D
   let skippedChartCount = 0;
   const copyContents = async (sourceId: string, targetId: string): Promise<void> => {
     // A new item goes first in its folder, so copying in reverse keeps the manual order.
-    for (const child of [...getChildren(sourceLibrary, sourceId)].reverse()) {
+    await mapWithProgress([...getChildren(sourceLibrary, sourceId)].reverse(), {}, async (child) => {
       const childCopy = await copyItem(runtime, child, targetId, () => child.name);
       if (childCopy) await copyContents(child.id, childCopy.id);
       else skippedChartCount += 1;
-    }
+    });
   };
   await copyContents(original.id, copy.id);
   return { copy, skippedChartCount };

@@ -17,7 +17,12 @@ import { NewChartSheet } from './NewChartSheet';
 import { NewFolderSheet } from './NewFolderSheet';
 import { NewProjectSheet } from './NewProjectSheet';
 
-export function AddMenuSheet({ folderId }: { folderId: string | null }): ReactElement {
+interface AddMenuSheetProps {
+  folderId: string | null;
+  onFolderCreated: (folderId: string) => void;
+}
+
+export function AddMenuSheet({ folderId, onFolderCreated }: AddMenuSheetProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const importFile = useFileImport();
@@ -27,7 +32,11 @@ export function AddMenuSheet({ folderId }: { folderId: string | null }): ReactEl
 
   const entries = [
     { key: 'chart', icon: Grid3x3, onPress: () => openSheet(<NewChartSheet folderId={folderId} />) },
-    { key: 'folder', icon: FolderPlus, onPress: () => openSheet(<NewFolderSheet parentId={folderId} />) },
+    {
+      key: 'folder',
+      icon: FolderPlus,
+      onPress: () => openSheet(<NewFolderSheet parentId={folderId} onCreated={onFolderCreated} />),
+    },
     { key: 'project', icon: Play, onPress: () => openSheet(<NewProjectSheet folderId={folderId} />) },
     { key: 'import', icon: FileInput, onPress: importFile },
   ] as const;

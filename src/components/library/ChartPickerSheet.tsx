@@ -130,5 +130,5 @@ export function ChartPickerSheet({
 const styles = StyleSheet.create({
   searchField: { marginHorizontal: SHEET_MARGIN, marginVertical: SPACING.sm },
   list: { flex: 1 },
-  listContent: { paddingHorizontal: SHEET_MARGIN },
+  listContent: { paddingLeft: SHEET_MARGIN, paddingRight: SHEET_MARGIN },
 });

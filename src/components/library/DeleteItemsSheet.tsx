@@ -9,6 +9,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { planDeletion } from '@/domain/library/deletion';
 import type { LibraryItem } from '@/domain/library/library';
+import { ITEM_KINDS } from '@/domain/library/librarySnapshot';
 
 import { joinDetails } from './itemText';
 
@@ -16,8 +17,6 @@ interface DeleteItemsSheetProps {
   itemIds: readonly string[];
   onDeleted?: () => void;
 }
-
-const ITEM_KINDS = ['chart', 'folder', 'project'] as const;
 
 function countKind(items: readonly LibraryItem[], kind: LibraryItem['kind']): number {
   return items.filter((item) => item.kind === kind).length;

@@ -115,6 +115,6 @@ export function FolderPickerSheet({
 const styles = StyleSheet.create({
   breadcrumbRow: { flexDirection: 'row', paddingHorizontal: SHEET_MARGIN },
   list: { flex: 1 },
-  listContent: { flexGrow: 1, paddingHorizontal: SHEET_MARGIN },
+  listContent: { paddingLeft: SHEET_MARGIN, paddingRight: SHEET_MARGIN },
   note: { textAlign: 'center' },
 });

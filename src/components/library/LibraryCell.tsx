@@ -55,6 +55,7 @@ export function LibraryCell({
 
   function handlePress(): void {
     Keyboard.dismiss();
+    gestureStore.setState({ swipedItemId: null });
     if (isSelected !== undefined) view.selection.toggleItem(item);
     else if (item.kind === 'folder') view.openFolder(item.id);
     else if (item.kind === 'project') navigation.navigate('Project', { projectId: item.id });

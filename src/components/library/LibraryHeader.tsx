@@ -95,7 +95,9 @@ export function LibraryHeader({ view }: { view: LibraryView }): ReactElement {
             icon={Plus}
             label={t('common.add')}
             variant="primary"
-            onPress={() => openSheet(<AddMenuSheet folderId={view.folderId} />)}
+            onPress={() =>
+              openSheet(<AddMenuSheet folderId={view.folderId} onFolderCreated={view.revealItem} />)
+            }
           />
         </View>
       )}

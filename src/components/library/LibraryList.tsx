@@ -9,8 +9,10 @@ import type { LibraryItem } from '@/domain/library/library';
 import { useCellMetrics } from '@/hooks/library/useCellMetrics';
 import { useDragAutoScroll } from '@/hooks/library/useDragAutoScroll';
 import { useDragMotion } from '@/hooks/library/useDragMotion';
+import { useItemReveal } from '@/hooks/library/useItemReveal';
 import type { LibraryView } from '@/hooks/library/useLibraryView';
 import { createListGestureStore } from '@/stores/listGestureStore';
+import { HEADER_HEIGHT } from '@/theme/layout';
 
 import { DragPreview } from './DragPreview';
 import { DropBreadcrumb } from './DropBreadcrumb';
@@ -36,6 +38,7 @@ export function LibraryList({ view }: { view: LibraryView }): ReactElement {
   const motion = useDragMotion();
   const dragGesture = useLibraryDrag(view, geometry, motion, gestureStore);
   const scrollViewRef = useDragAutoScroll(geometry, scrollOffset, motion, drag !== null);
+  const listRef = useItemReveal(view, geometry);
   const sharedValues = useMemo(() => ({ scrollOffset }), [scrollOffset]);
   const cellProps = useMemo(() => ({ view, metrics, gestureStore }), [view, metrics, gestureStore]);
   // The touch belongs to the source cell's view, so that cell stays mounted when it scrolls away.
@@ -58,6 +61,7 @@ export function LibraryList({ view }: { view: LibraryView }): ReactElement {
         <View collapsable={false} style={styles.fill}>
           <AnimatedLegendList
             testID="libraryList"
+            ref={listRef}
             refScrollView={scrollViewRef}
             sharedValues={sharedValues}
             data={view.items}
@@ -84,6 +88,7 @@ export function LibraryList({ view }: { view: LibraryView }): ReactElement {
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={() => gestureStore.setState({ swipedItemId: null })}
             scrollEnabled={drag === null}
+            scrollIndicatorInsets={{ top: HEADER_HEIGHT }}
             style={styles.fill}
           />
         </View>

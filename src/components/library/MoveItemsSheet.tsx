@@ -1,20 +1,24 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getParentId, type LibraryItem } from '@/domain/library/library';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { getParentId } from '@/domain/library/library';
+import { getOutermostItems } from '@/domain/library/tree';
 
 import { FolderPickerSheet } from './FolderPickerSheet';
 import { useItemMoves } from './useItemMoves';
 
 interface MoveItemsSheetProps {
   /** At least one. */
-  items: readonly LibraryItem[];
+  itemIds: readonly string[];
   onMoved?: () => void;
 }
 
-export function MoveItemsSheet({ items, onMoved }: MoveItemsSheetProps): ReactElement {
+export function MoveItemsSheet({ itemIds, onMoved }: MoveItemsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { moveWithUndo } = useItemMoves();
+  const { libraryStore } = useRuntime();
+  const [items] = useState(() => getOutermostItems(libraryStore.getState().library, itemIds));
 
   function handleSelect(folderId: string | null): void {
     if (moveWithUndo(items, folderId)) onMoved?.();

@@ -27,7 +27,7 @@ export function NewChartSheet({ folderId }: { folderId: string | null }): ReactE
   const navigation = useNavigation();
   const closeSheet = useCloseSheet();
   const { defaultWidth, defaultHeight } = runtime.settingsStore.getState();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm<z.infer<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: { name: '', width: defaultWidth, height: defaultHeight, weaveType: 'pickup' },
     mode: 'onChange',

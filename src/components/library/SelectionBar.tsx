@@ -34,7 +34,7 @@ export function SelectionBar({ selection }: { selection: ItemSelection }): React
         <ItemActionButton
           name="move"
           disabled={isEmpty}
-          onPress={() => openSheet(<MoveItemsSheet items={selectedItems} onMoved={endSelection} />)}
+          onPress={() => openSheet(<MoveItemsSheet itemIds={itemIds} onMoved={endSelection} />)}
         />
         <ItemActionButton
           name="exportBackup"

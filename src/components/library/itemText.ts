@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
-import { getBreadcrumbSegments } from '@/domain/library/breadcrumb';
+import { getBreadcrumbSegments, type BreadcrumbSegment } from '@/domain/library/breadcrumb';
 import { findFolder, getParentId, type Library, type LibraryItem } from '@/domain/library/library';
 import { countCharts, getFolderPath } from '@/domain/library/tree';
 
@@ -43,9 +43,13 @@ export function formatFolderName(t: TFunction, library: Library, folderId: strin
   return findFolder(library, folderId)?.name ?? t('library.title');
 }
 
+export function formatSegment(t: TFunction, segment: BreadcrumbSegment): string {
+  return segment.kind === 'overflow' ? '…' : (segment.folder?.name ?? t('library.title'));
+}
+
 /** The path of the folder that holds the item. */
 export function formatItemLocation(t: TFunction, library: Library, item: LibraryItem): string {
   return getBreadcrumbSegments(getFolderPath(library, getParentId(item)))
-    .map((segment) => (segment.kind === 'overflow' ? '…' : (segment.folder?.name ?? t('library.title'))))
+    .map((segment) => formatSegment(t, segment))
     .join(' › ');
 }

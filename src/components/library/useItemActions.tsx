@@ -86,7 +86,7 @@ export function useItemActions(item: LibraryItem): ItemAction[] {
     weave: () => startWeaving(item.id),
     rename: () => openSheet(<RenameSheet itemId={item.id} />),
     duplicate: () => void duplicateWithToast().catch(showErrorToast),
-    move: () => openSheet(<MoveItemsSheet items={[item]} />),
+    move: () => openSheet(<MoveItemsSheet itemIds={[item.id]} />),
     shareImage: () => void shareImage(item.id),
     shareFile: () => void shareFile(item.id),
     lock: () => setChartLocked(runtime, item.id, true),

@@ -56,7 +56,8 @@ export function useLibraryDrag(
   }
 
   function handleLift(sourceIndex: number): void {
-    const sourceItem = items[sourceIndex];
+    const sourceItem = items.at(sourceIndex);
+    if (!sourceItem) return;
     const draggedItems = selection.selectedIds?.has(sourceItem.id) ? selection.selectedItems : [sourceItem];
     gestureStore.setState({ drag: { sourceItem, sourceIndex, items: draggedItems }, swipedItemId: null });
     haptics.playTick();

@@ -7,7 +7,7 @@ import type { CellMetrics } from '@/hooks/library/useCellMetrics';
 import type { LibraryView } from '@/hooks/library/useLibraryView';
 import { HEADER_HEIGHT, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
-import { SEGMENT_PADDING } from './Breadcrumb';
+import { SEGMENT_PADDING } from './BreadcrumbLink';
 import { countToolbarRows, TOOLBAR_ROW_HEIGHT } from './LibraryToolbar';
 import { SELECTION_BAR_HEIGHT } from './SelectionBar';
 

@@ -2,6 +2,7 @@ import type { BreadcrumbSegment } from './breadcrumb';
 import { getParentId, type Library, type LibraryItem } from './library';
 import type { CellSide, ListRegion } from './listGeometry';
 import { findPlacementRefusal } from './placement';
+import { getOutermostItems } from './tree';
 
 export type DropTarget =
   | { readonly kind: 'folder'; readonly folderId: string | null }
@@ -29,9 +30,13 @@ function resolveFolderTarget(
   { library, draggedItems }: DropContext,
   folderId: string | null,
 ): DropTarget | null {
-  if (draggedItems.every((item) => getParentId(item) === folderId)) return null;
+  const movedItems = getOutermostItems(
+    library,
+    draggedItems.map(({ id }) => id),
+  );
+  if (movedItems.every((item) => getParentId(item) === folderId)) return null;
   // A folder past the depth limit stays a target, so that the drop can explain its refusal.
-  return findPlacementRefusal(library, draggedItems, folderId) === 'cycle'
+  return findPlacementRefusal(library, movedItems, folderId) === 'cycle'
     ? null
     : { kind: 'folder', folderId };
 }

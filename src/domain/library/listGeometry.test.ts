@@ -3,6 +3,7 @@ import {
   findDragRegion,
   getAutoScrollOffset,
   getCellOrigin,
+  isCellVisible,
   type ListGeometry,
 } from './listGeometry';
 
@@ -66,6 +67,14 @@ describe('findDragRegion', () => {
   test('finds nothing past the last segment', () => {
     expect(findDragRegion(grid, { x: 200, y: 120 }, 900)).toEqual({ kind: 'none' });
   });
+});
+
+test.each([
+  ['inside the viewport', 150, true],
+  ['partly under the header', 401, false],
+  ['partly below the viewport', -101, false],
+])('isCellVisible judges a cell %s', (_, scrollOffset, isExpectedVisible) => {
+  expect(isCellVisible(grid, 3, scrollOffset)).toBe(isExpectedVisible);
 });
 
 test('getCellOrigin returns a position in the viewport', () => {

@@ -120,6 +120,11 @@ export function getCellOrigin(
   };
 }
 
+export function isCellVisible(geometry: ListGeometry, itemIndex: number, scrollOffset: number): boolean {
+  const cellTop = getCellOrigin(geometry, itemIndex, scrollOffset).y;
+  return cellTop >= geometry.headerHeight && cellTop + geometry.cellHeight <= geometry.viewportHeight;
+}
+
 /** Returns the scroll offset after the pointer has been held at `point` for `elapsedMs`. */
 export function getAutoScrollOffset(
   geometry: ListGeometry,

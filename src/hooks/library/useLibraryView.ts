@@ -33,6 +33,9 @@ export interface LibraryView {
   scrollOffset: SharedValue<number>;
   /** The offset at which the user left the open folder for one of its subfolders. */
   initialScrollOffset: number;
+  revealedItemId: string | null;
+  /** Ends the search and scrolls to an item of the open folder. */
+  revealItem: (itemId: string) => void;
   openFolder: (folderId: string | null) => void;
 }
 
@@ -56,15 +59,19 @@ export function useLibraryView(): LibraryView {
 
   const folderPath = getFolderPath(library, folderId);
   const scrollOffset = useSharedValue(0);
-  // Indexed by folder depth.
-  const [pathScrollOffsets, setPathScrollOffsets] = useState<readonly number[]>([]);
+  const [ancestorOffsets, setAncestorOffsets] = useState<ReadonlyMap<string | null, number>>(new Map());
+  const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
+
+  function revealItem(itemId: string): void {
+    search.setQuery('');
+    setRevealedItemId(itemId);
+  }
 
   function openFolder(nextFolderId: string | null): void {
-    // A search result can be in another branch of the tree, to which no recorded offset applies.
-    const offsets = isSearching
-      ? []
-      : [...folderPath.map((_, depth) => pathScrollOffsets.at(depth) ?? 0), scrollOffset.get()];
-    setPathScrollOffsets(offsets.slice(0, getFolderPath(library, nextFolderId).length + 1));
+    const offsets = new Map(ancestorOffsets).set(folderId, isSearching ? 0 : scrollOffset.get());
+    const nextPathIds = [null, ...getFolderPath(library, nextFolderId).map(({ id }) => id)];
+    setAncestorOffsets(new Map(Array.from(offsets).filter(([id]) => nextPathIds.includes(id))));
+    setRevealedItemId(null);
     search.setQuery('');
     search.setIsFieldFocused(false);
     selection.endSelection();
@@ -86,7 +93,9 @@ export function useLibraryView(): LibraryView {
     search,
     selection,
     scrollOffset,
-    initialScrollOffset: pathScrollOffsets.at(folderPath.length) ?? 0,
+    initialScrollOffset: ancestorOffsets.get(folderId) ?? 0,
+    revealedItemId,
+    revealItem,
     openFolder,
   };
 }
