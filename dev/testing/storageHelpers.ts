@@ -10,8 +10,7 @@ import type { Runtime } from '@/actions/runtime';
 import { addChart, loadChart } from '@/actions/storage/charts';
 import { flushSaves } from '@/actions/storage/flushSaves';
 import { serializeChartFile } from '@/domain/formats/chartFile';
-import type { LibraryItem } from '@/domain/library/library';
-import { getParentId } from '@/domain/library/library';
+import { getParentId, type LibraryItem } from '@/domain/library/library';
 import { getDescendants, getFolderPath } from '@/domain/library/tree';
 import { getTrackKey } from '@/domain/tracking/trackState';
 import type { ExternalFile } from '@/services/services';
@@ -33,6 +32,14 @@ export interface TestRuntime extends Runtime {
 export async function launchWithFiles(files: Iterable<[string, FileContents]> = []): Promise<TestRuntime> {
   const services = { ...createMemoryServices(), documentFileStore: new SteppingFileStore(files) };
   return { ...(await launchRuntime(services)), services };
+}
+
+/** Returns every state in which a copy of `files` would be if the process ended during a launch. */
+export function recordLaunchStates(files: Map<string, FileContents>): Promise<Map<string, FileContents>[]> {
+  const documentFileStore = new SteppingFileStore(files);
+  return documentFileStore.recordStates(() =>
+    launchRuntime({ ...createMemoryServices(), documentFileStore }),
+  );
 }
 
 export function getFiles(runtime: TestRuntime): Map<string, FileContents> {

@@ -30,6 +30,11 @@ async function readCopy<Contents>(
   }
 }
 
+interface ReadOptions {
+  /** Leaves a valid `.bak` copy in place, so that every read is `rolledBack` until the next write. */
+  readonly shouldKeepBackup?: boolean;
+}
+
 /**
  * Reads the first valid one of `path`, `path.tmp` and `path.bak`, and restores it as `path`. An invalid
  * `path` is kept as `path.corrupt`. `parseText` must throw a `FormatError` for invalid text.
@@ -38,6 +43,7 @@ export async function readDurableFile<Contents>(
   fileStore: FileStore,
   path: string,
   parseText: (text: string) => Contents,
+  { shouldKeepBackup = false }: ReadOptions = {},
 ): Promise<ReadResult<Contents>> {
   const primaryCopy = await readCopy(fileStore, path, parseText);
   if (primaryCopy.status === 'valid') return primaryCopy;
@@ -52,14 +58,18 @@ export async function readDurableFile<Contents>(
 
   const backupCopy = await readCopy(fileStore, `${path}.bak`, parseText);
   if (backupCopy.status === 'valid') {
-    await fileStore.moveFile(`${path}.bak`, path);
+    if (!shouldKeepBackup) await fileStore.moveFile(`${path}.bak`, path);
     return { status: 'rolledBack', contents: backupCopy.contents };
   }
-  return primaryCopy;
+  if (backupCopy.status === 'missing') return primaryCopy;
+  await fileStore.moveFile(`${path}.bak`, `${path}.bak.corrupt`);
+  return backupCopy;
 }
 
 export async function deleteDurableFile(fileStore: FileStore, path: string): Promise<void> {
-  for (const suffix of ['.corrupt', '.bak', '.tmp', '']) await fileStore.deleteFile(path + suffix);
+  for (const suffix of ['.bak.corrupt', '.corrupt', '.bak', '.tmp', '']) {
+    await fileStore.deleteFile(path + suffix);
+  }
 }
 
 /** Lists a file and its `.tmp` and `.bak` copies as one name. */

@@ -23,7 +23,7 @@ export class LibraryStorage {
   private readonly chartRepository: ChartRepository;
   private readonly unsavedCharts = new Map<string, UnsavedChart>();
   private readonly deletedChartIds = new Set<string>();
-  /** The charts of an import that is not committed yet. */
+  /** The charts of a transaction that is not committed yet. */
   private readonly stagedChartIds = new Set<string>();
   private savedLibrary: Library = new Map();
   private savedTrackStates: TrackStates = new Map();
@@ -82,8 +82,8 @@ export class LibraryStorage {
     });
   }
 
-  /** Records `chartIds` as pending deletion. Saving a library that holds them commits the import. */
-  beginImport(chartIds: readonly string[]): Promise<void> {
+  /** Records `chartIds` as pending deletion. Saving a library that holds them commits them. */
+  stageChartIds(chartIds: readonly string[]): Promise<void> {
     return this.enqueueTask(async () => {
       for (const chartId of chartIds) this.stagedChartIds.add(chartId);
       await this.writeIndex(this.savedLibrary);
@@ -94,7 +94,7 @@ export class LibraryStorage {
     return this.enqueueTask(() => this.chartRepository.writeChart(summary.id, { chart, metadata: summary }));
   }
 
-  rollBackImport(chartIds: readonly string[]): Promise<void> {
+  deleteStagedCharts(chartIds: readonly string[]): Promise<void> {
     return this.enqueueTask(() => this.deleteCharts(chartIds));
   }
 

@@ -47,7 +47,8 @@ export async function readStoredLibrary(
   fileStore: FileStore,
   chartRepository: ChartRepository,
 ): Promise<StoredLibrary> {
-  const index = await readDurableFile(fileStore, INDEX_PATH, parseIndexFile);
+  // Restored as the index, a .bak copy's pendingDeletionIds would be trusted after an interrupted recovery.
+  const index = await readDurableFile(fileStore, INDEX_PATH, parseIndexFile, { shouldKeepBackup: true });
   const tracking = await readDurableFile(fileStore, TRACKING_PATH, parseTrackingFile);
   const storedChartIds = new Set(await chartRepository.listChartIds());
 
@@ -67,6 +68,7 @@ export async function readStoredLibrary(
   let { library } = savedSnapshot;
   if (adoptedCharts.length > 0) library = upsertItems(library, adoptedCharts);
   if (isIndexLost || index.status === 'rolledBack') {
+    // The result is a new map even with no project to rebuild, so the first save writes the index.
     library = upsertItems(library, rebuildProjects(library, trackStates));
   }
   library = repairLibrary(library);

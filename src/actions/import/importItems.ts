@@ -1,5 +1,5 @@
 import type { Runtime } from '@/actions/runtime';
-import { flushSaves } from '@/actions/storage/flushSaves';
+import { runChartTransaction } from '@/actions/storage/chartTransaction';
 import { mapWithProgress, type LongTaskOptions } from '@/actions/storage/longTask';
 import { summarizeChart } from '@/domain/chart/summarizeChart';
 import { placeImportedItems } from '@/domain/import/importedItems';
@@ -7,7 +7,6 @@ import type { ChartSource, ImportPlan } from '@/domain/import/importPlan';
 import { upsertItems, type ChartSummary, type Library, type LibraryItem } from '@/domain/library/library';
 import { getChartSummary } from '@/domain/library/librarySnapshot';
 import { getClampedTrackStates, removeOrphanedTrackStates } from '@/domain/recovery/repairTrackStates';
-import { reportError } from '@/services/reportError';
 
 async function stageChart(
   runtime: Runtime,
@@ -54,28 +53,16 @@ export async function importItems(
   folderId: string | null,
   options: LongTaskOptions = {},
 ): Promise<LibraryItem[]> {
-  const { libraryStorage, importStore, services } = runtime;
   const chartIds = plan.chartSources.map(({ chartId }) => chartId);
-  importStore.setState({ isImporting: true });
+  runtime.importStore.setState({ isImporting: true });
   try {
-    await libraryStorage.beginImport(chartIds);
-    const summaries = await mapWithProgress(plan.chartSources, options, (source) =>
-      stageChart(runtime, plan.library, source),
-    );
-    const placedItems = commitImport(
-      runtime,
-      { ...plan, library: upsertItems(plan.library, summaries) },
-      folderId,
-    );
-    await flushSaves(runtime);
-    return placedItems;
-  } catch (error) {
-    // If the rollback fails too, the files stay pending deletion and the next launch removes them.
-    await libraryStorage
-      .rollBackImport(chartIds)
-      .catch((rollbackError: unknown) => reportError(services, rollbackError));
-    throw error;
+    return await runChartTransaction(runtime, chartIds, async () => {
+      const summaries = await mapWithProgress(plan.chartSources, options, (source) =>
+        stageChart(runtime, plan.library, source),
+      );
+      return commitImport(runtime, { ...plan, library: upsertItems(plan.library, summaries) }, folderId);
+    });
   } finally {
-    importStore.setState({ isImporting: false });
+    runtime.importStore.setState({ isImporting: false });
   }
 }

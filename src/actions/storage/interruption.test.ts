@@ -6,10 +6,7 @@ import { moveItems } from '@/actions/library/moveItems';
 import { createProject, removeProjectChart } from '@/actions/project/projects';
 import { goToRow } from '@/actions/tracker/positionChanges';
 import { createMemoryFile } from '@dev/memory/fakeExternalFiles';
-import { createMemoryServices } from '@dev/memory/memoryServices';
-import { launchRuntime } from '@dev/scenarios/seedStorage';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
-import { SteppingFileStore } from '@dev/testing/steppingFileStore';
 import {
   addChartFromRows,
   createChartFile,
@@ -18,6 +15,7 @@ import {
   getFiles,
   importFiles,
   launchWithFiles,
+  recordLaunchStates,
   relaunchRuntime,
   type TestRuntime,
 } from '@dev/testing/storageHelpers';
@@ -104,11 +102,7 @@ describe.each(Object.entries({ ...EDIT_OPERATIONS, ...IMPORT_OPERATIONS }))(
 
       for (const files of fileStates) {
         const expectedLibrary = await dumpLibrary(await launchWithFiles(files));
-        const documentFileStore = new SteppingFileStore(files);
-        const recoveryStates = await documentFileStore.recordStates(() =>
-          launchRuntime({ ...createMemoryServices(), documentFileStore }),
-        );
-        for (const recoveryFiles of recoveryStates) {
+        for (const recoveryFiles of await recordLaunchStates(files)) {
           expect(await dumpLibrary(await launchWithFiles(recoveryFiles))).toEqual(expectedLibrary);
         }
       }

@@ -12,6 +12,7 @@ import {
   importFiles,
   launchWithFiles,
   listItemPaths,
+  recordLaunchStates,
   relaunchRuntime,
 } from '@dev/testing/storageHelpers';
 
@@ -143,6 +144,24 @@ describe('with a corrupt index and a valid .bak copy', () => {
 
     expect(listItemPaths(nextLaunch)).toEqual(['Hearts']);
   });
+
+  test('the charts of a completed import are not deleted after an interrupted recovery', async () => {
+    const runtime = await launchWithFiles();
+    await importFiles(runtime, [createChartFile('Hearts')]);
+
+    const fileStates = await recordLaunchStates(getFiles(runtime).set(INDEX_PATH, TRUNCATED_JSON));
+
+    for (const files of fileStates) expect(listItemPaths(await launchWithFiles(files))).toEqual(['Hearts']);
+  });
+});
+
+test('an unindexed chart whose file and .bak copy are corrupt is reported on one launch only', async () => {
+  const { files } = await storeLibrary();
+  files.set(getChartPath('other'), TRUNCATED_JSON).set(`${getChartPath('other')}.bak`, TRUNCATED_JSON);
+
+  const secondLaunch = await relaunchRuntime(await launchWithFiles(files));
+
+  expect(secondLaunch.storageStore.getState().recoveryNotices).toEqual([]);
 });
 
 test('a corrupt tracking file rolls back to the previous position, with a notice', async () => {
