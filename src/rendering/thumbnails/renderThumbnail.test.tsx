@@ -78,6 +78,25 @@ describe('structure', () => {
     expect(Buffer.compare(inklePng, warpFloatPng)).toBe(0);
   });
 
+  test('a border of a supplementary weft band is drawn as warp, like a recolored ground', () => {
+    const [borderPng, groundPng] = [
+      createChartFromRows(['CABBAA', 'CAAAAA']),
+      createChartFromRows(['AABBAA', 'AAAAAA'], { columnPalettes: { 0: [2] } }),
+    ].map((chart) => renderThumbnailPng({ ...chart, weaveType: 'supplementaryWeft' }, TILE_WIDTH));
+
+    expect(Buffer.compare(borderPng, groundPng)).toBe(0);
+  });
+
+  test.each([
+    { area: 'solid', rows: ['CCCCCC', 'CCACCC', 'CCCCCC'], expectedColors: 'CAC' },
+    { area: 'checkered', rows: ['CACACA', 'ACACAC', 'CACACA'], expectedColors: 'AAA' },
+    { area: 'notched', rows: ['AAAAAA', 'CCACCC', 'CCCCCC'], expectedColors: 'AAA' },
+  ])('a ground cell in a $area area of weft reads $expectedColors across', ({ rows, expectedColors }) => {
+    const image = renderTile(createChartFromRows(['AAAAAA', ...rows], { weaveType: 'supplementaryWeft' }));
+
+    expect(readRow(image, 50, [43, 50, 56])).toBe(expectedColors);
+  });
+
   test('a float stays lit between its rows', () => {
     const image = renderTile(createChartFromRows(['AAAAAA', 'AAAAAA', 'AAAAAA', 'BBBBBB']));
 

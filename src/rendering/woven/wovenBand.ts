@@ -1,6 +1,7 @@
 import type { SkImage, SkRuntimeEffect } from '@shopify/react-native-skia';
 
 import type { Chart } from '@/domain/chart/chart';
+import { getWarpColors } from '@/domain/weaving/warpEnds';
 import { createBitmapImage } from '@/rendering/chart/bitmapImage';
 import { createChartBitmap, type ChartBitmap } from '@/rendering/chart/chartBitmap';
 
@@ -16,16 +17,22 @@ export interface WovenBand extends WeaveGeometry {
   readonly groundImage: SkImage;
 }
 
+/** Only supplementary weft draws a ground, so the other weave types skip the scan of their cells. */
+function createGroundBitmap(chart: Chart): ChartBitmap {
+  const cells = new Uint8Array(chart.width);
+  if (chart.weaveType === 'supplementaryWeft') cells.set(getWarpColors(chart).flat());
+  return createChartBitmap({ ...chart, height: 1, cells, columnPalettes: {} });
+}
+
 /** The caller releases the result with `disposeWovenBand`. */
 export function createWovenBand(chart: Chart, bitmap: ChartBitmap = createChartBitmap(chart)): WovenBand {
-  const groundRow: Chart = { ...chart, height: 1, cells: new Uint8Array(chart.width) };
   return {
     ...getWeaveGeometry(chart),
     columnCount: chart.width,
     rowCount: chart.height,
     effect: getWovenEffect(),
     colorImage: createBitmapImage(bitmap),
-    groundImage: createBitmapImage(createChartBitmap(groundRow)),
+    groundImage: createBitmapImage(createGroundBitmap(chart)),
   };
 }
 

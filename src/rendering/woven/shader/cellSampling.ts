@@ -1,7 +1,7 @@
 /** SkSL that reads the chart. Positions are in cells, from the top left corner of row index 0. */
 export const CELL_SAMPLING_SOURCE = `
 uniform shader colorImage;   // Displayed colors, one pixel per cell.
-uniform shader groundImage;  // The color that palette index 0 displays, one pixel per column.
+uniform shader groundImage;  // The warp color under a supplementary weft, one pixel per column.
 uniform float2 chartSize;    // Columns and rows.
 
 const int MAX_AVERAGED_CELLS = 10;  // Per axis.
