@@ -9,7 +9,7 @@ export interface ThumbnailEntry extends ThumbnailFile {
 export interface ThumbnailState {
   /** Keyed by `getThumbnailKey`. A thumbnail that has yet to be generated has no entry. */
   entries: ReadonlyMap<string, ThumbnailEntry>;
-  /** One per mounted image, oldest first. */
+  /** One per image on the focused screen or in a sheet, oldest first. */
   requests: readonly ThumbnailTarget[];
   /** Files that have failed to decode since launch. */
   unreadablePaths: ReadonlySet<string>;

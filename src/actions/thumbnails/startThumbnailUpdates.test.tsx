@@ -17,7 +17,7 @@ import {
 } from '@dev/testing/thumbnailSession';
 
 import { startThumbnailUpdates } from './startThumbnailUpdates';
-import { requestThumbnail } from './thumbnailRequests';
+import { discardUnreadableThumbnail, requestThumbnail } from './thumbnailRequests';
 
 let session: ThumbnailSession;
 
@@ -158,13 +158,24 @@ describe('in the library', () => {
     ]);
   });
 
-  test('a chart that scrolls out of view before its turn is skipped', async () => {
+  test('a request that is cancelled before it is dequeued is skipped', async () => {
     const cancelRequest = requestTile();
 
     cancelRequest();
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(await listThumbnailFiles(session.services)).toEqual([]);
+  });
+
+  test('a file that two images fail to decode is regenerated', async () => {
+    await recolorAndWait('C');
+    const entry = getThumbnailEntry(session);
+
+    discardUnreadableThumbnail(session.runtime, entry);
+    discardUnreadableThumbnail(session.runtime, entry);
+    await jest.advanceTimersByTimeAsync(10);
+
+    expect(getThumbnailEntry(session)).toMatchObject({ status: 'ready' });
   });
 
   test('renaming a chart keeps its thumbnail', async () => {
@@ -233,7 +244,7 @@ describe('when a thumbnail write fails', () => {
     await recolorAndWait('C', 5000);
   });
 
-  test('the failure is reported once and not retried unasked', () => {
+  test('the failure is reported once and not retried without a request', () => {
     expect(getThumbnailEntry(session)).toMatchObject({ status: 'failed' });
     expect(session.services.crashReporter.calls).toHaveLength(1);
   });

@@ -1,13 +1,9 @@
 import type { Runtime } from '@/actions/runtime';
-import {
-  getThumbnailKey,
-  getThumbnailPath,
-  type ThumbnailFile,
-  type ThumbnailTarget,
-} from '@/domain/thumbnails/thumbnail';
+import { getThumbnailKey, getThumbnailPath, type ThumbnailTarget } from '@/domain/thumbnails/thumbnail';
 import type { Unsubscribe } from '@/services/services';
+import type { ThumbnailEntry } from '@/stores/thumbnailStore';
 
-import { isThumbnailCurrent, removeThumbnailEntries, setThumbnailEntry } from './thumbnailFiles';
+import { removeThumbnailEntries, setThumbnailEntry } from './thumbnailFiles';
 
 /** Keeps the thumbnail generated until the returned function is called. Retries one that has failed. */
 export function requestThumbnail(runtime: Runtime, target: ThumbnailTarget): Unsubscribe {
@@ -22,14 +18,15 @@ export function requestThumbnail(runtime: Runtime, target: ThumbnailTarget): Uns
 }
 
 /** Regenerates a file that failed to decode, once. A second failure marks the thumbnail as failed. */
-export function discardUnreadableThumbnail(runtime: Runtime, file: ThumbnailFile): void {
-  if (!isThumbnailCurrent(runtime, file)) return;
-  const path = getThumbnailPath(file);
-  const { unreadablePaths } = runtime.thumbnailStore.getState();
+export function discardUnreadableThumbnail(runtime: Runtime, entry: ThumbnailEntry): void {
+  const { entries, unreadablePaths } = runtime.thumbnailStore.getState();
+  // Every image that displays the file reports the same failure.
+  if (entries.get(getThumbnailKey(entry)) !== entry) return;
+  const path = getThumbnailPath(entry);
   if (unreadablePaths.has(path)) {
-    setThumbnailEntry(runtime, { ...file, status: 'failed' });
+    setThumbnailEntry(runtime, { ...entry, status: 'failed' });
   } else {
     runtime.thumbnailStore.setState({ unreadablePaths: new Set(unreadablePaths).add(path) });
-    removeThumbnailEntries(runtime, [file]);
+    removeThumbnailEntries(runtime, [entry]);
   }
 }

@@ -5,9 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { WeaveType } from '@/domain/chart/chart';
+import { STRIP_HEIGHT_RATIO } from '@/domain/thumbnails/thumbnail';
 import { SHADOWS } from '@/theme/layout';
 
-import { SampleStrip } from './SampleStrip';
+import { RenderedThumbnail } from './RenderedThumbnail';
+import { getSampleChart } from './sampleCharts';
 import { StripFan } from './StripFan';
 
 const FAN_WEAVE_TYPES: readonly WeaveType[] = ['pebble', 'pickup', 'inkle'];
@@ -21,7 +23,7 @@ export function BandFan(): ReactElement {
   const stripWidth = Math.min(MAX_STRIP_WIDTH, Math.round(windowHeight * STRIP_WIDTH_PER_WINDOW_HEIGHT));
   const frame = {
     width: stripWidth * 4,
-    height: Math.round(stripWidth * 3.25),
+    height: Math.round(stripWidth * STRIP_HEIGHT_RATIO),
     paddingTop: stripWidth * 0.3,
   };
 
@@ -29,7 +31,12 @@ export function BandFan(): ReactElement {
     <View style={[styles.picture, frame]}>
       <StripFan
         strips={FAN_WEAVE_TYPES.map((weaveType) => (
-          <SampleStrip key={weaveType} weaveType={weaveType} />
+          <RenderedThumbnail
+            key={weaveType}
+            testID="sample-strip"
+            chart={getSampleChart(weaveType)}
+            kind="strip"
+          />
         ))}
         stripWidth={stripWidth}
         pitch={stripWidth * 1.06}

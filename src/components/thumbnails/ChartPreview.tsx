@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { Chart } from '@/domain/chart/chart';
 
+import { RenderedThumbnail } from './RenderedThumbnail';
 import { TileFrame } from './TileFrame';
-import { useRenderedImage } from './useRenderedImage';
-import { WovenImage } from './WovenImage';
 
 interface ChartPreviewProps {
   /** A new object renders a new image, so callers memoize it. */
@@ -12,13 +11,11 @@ interface ChartPreviewProps {
   width: number;
 }
 
-/** The tile of a chart that is not in the library yet. */
+/** The tile of a `Chart` object, which does not have to be in the library. */
 export function ChartPreview({ chart, width }: ChartPreviewProps): ReactElement {
-  const image = useRenderedImage(chart, 'tile');
-
   return (
     <TileFrame width={width}>
-      <WovenImage testID="chart-preview" image={image} />
+      <RenderedThumbnail testID="chart-preview" chart={chart} kind="tile" />
     </TileFrame>
   );
 }

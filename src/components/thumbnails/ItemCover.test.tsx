@@ -13,7 +13,7 @@ import { tapCell } from '@dev/testing/canvasTouches';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
 import { decodePng, getNearestColorLetter } from '@dev/testing/pngPixels';
 import { advanceTime, pressButton, renderApp } from '@dev/testing/renderApp';
-import { addSingleCellChart } from '@dev/testing/thumbnailSession';
+import { addSingleCellChart, listThumbnailFiles } from '@dev/testing/thumbnailSession';
 import { addTrackedChart } from '@dev/testing/trackerFixtures';
 
 import { ChartOverview } from './ChartOverview';
@@ -70,7 +70,7 @@ describe('chart', () => {
     expect(readTileColor()).toBe('A');
   });
 
-  test('a thumbnail that is unreadable twice gives way to a placeholder', async () => {
+  test('a thumbnail that is unreadable twice is replaced by a placeholder', async () => {
     await showLibraryWith(addSingleCellChart);
 
     failTileDecoding();
@@ -118,6 +118,22 @@ test.each([
 });
 
 describe('project', () => {
+  test('is rendered again only when the Editor no longer covers the library', async () => {
+    const listOverviewFiles = async () =>
+      (await listThumbnailFiles(services)).filter((fileName) => fileName.includes('.overview.'));
+    await showLibraryWith((runtime) =>
+      createProject(runtime, { name: 'Gift', folderId: null, chartIds: [addSingleCellChart(runtime)] }),
+    );
+    await pressButton('Band');
+
+    await tapCell({ width: 1, height: 1 }, { rowIndex: 0, columnIndex: 0 });
+    await advanceTime(1000);
+    expect(await listOverviewFiles()).toHaveLength(0);
+
+    await pressButton('Back');
+    expect(await listOverviewFiles()).toHaveLength(1);
+  });
+
   test.each([
     ['topDown', 0.25],
     ['bottomUp', 0.75],

@@ -31,10 +31,7 @@ export function ProgressBand({ summary, rowIndex, coverWidth }: ProgressBandProp
   return (
     <>
       <ChartOverview chartId={summary.id} width={coverWidth * BAND_WIDTH_RATIO} height={height} />
-      <View
-        testID="unwoven-rows"
-        style={[styles.unwovenRows, unwovenFrame, { backgroundColor: colors.accentSurface }]}
-      />
+      <View style={[styles.unwovenRows, unwovenFrame, { backgroundColor: colors.accentSurface }]} />
       <View testID="progress-line" style={[styles.line, lineFrame, { backgroundColor: colors.accent }]} />
     </>
   );

@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { discardUnreadableThumbnail, requestThumbnail } from '@/actions/thumbnails/thumbnailRequests';
@@ -15,7 +16,8 @@ export function StoredThumbnail({ chartId, kind }: ThumbnailTarget): ReactElemen
   );
   const testID = `thumbnail-${kind}`;
 
-  useEffect(() => requestThumbnail(runtime, { chartId, kind }), [runtime, chartId, kind]);
+  // A covered screen withdraws its requests. A sheet is outside every screen, and is always focused.
+  useFocusEffect(useCallback(() => requestThumbnail(runtime, { chartId, kind }), [runtime, chartId, kind]));
 
   if (entry?.status !== 'ready')
     return <WovenImage testID={testID} image={{ status: entry?.status ?? 'loading' }} />;

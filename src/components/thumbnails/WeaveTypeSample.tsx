@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WeaveType } from '@/domain/chart/chart';
 
+import { RenderedThumbnail } from './RenderedThumbnail';
 import { getSampleChart } from './sampleCharts';
-import { useRenderedImage } from './useRenderedImage';
-import { WovenImage } from './WovenImage';
 
 interface WeaveTypeSampleProps {
   weaveType: WeaveType;
@@ -13,11 +12,9 @@ interface WeaveTypeSampleProps {
 }
 
 export function WeaveTypeSample({ weaveType, height }: WeaveTypeSampleProps): ReactElement {
-  const image = useRenderedImage(getSampleChart(weaveType), 'sample');
-
   return (
     <View style={[styles.sample, { height }]}>
-      <WovenImage testID="weave-type-sample" image={image} />
+      <RenderedThumbnail testID="weave-type-sample" chart={getSampleChart(weaveType)} kind="sample" />
     </View>
   );
 }

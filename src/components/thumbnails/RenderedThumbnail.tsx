@@ -1,5 +1,5 @@
 import { fromUint8Array } from 'js-base64';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Chart } from '@/domain/chart/chart';
@@ -9,7 +9,13 @@ import { renderThumbnailPng } from '@/rendering/thumbnails/renderThumbnail';
 import { getThumbnailPixelWidth } from '@/rendering/thumbnails/thumbnailResolution';
 import { reportError } from '@/services/reportError';
 
-import type { WovenImageState } from './WovenImage';
+import { WovenImage, type WovenImageState } from './WovenImage';
+
+interface RenderedThumbnailProps {
+  chart: Chart;
+  kind: ThumbnailKind;
+  testID: string;
+}
 
 const getCachedUris = memoizeByIdentity((_chart: Chart) => new Map<ThumbnailKind, string>());
 
@@ -19,10 +25,10 @@ function renderDataUri(chart: Chart, kind: ThumbnailKind): string {
 }
 
 /**
- * Renders a chart that is not in the library, after the first frame, and keeps the image in memory only.
+ * Fills its parent with an image that is rendered after the first frame and kept in memory only.
  * When `chart` changes, the previous image stays until the next is ready.
  */
-export function useRenderedImage(chart: Chart, kind: ThumbnailKind): WovenImageState {
+export function RenderedThumbnail({ chart, kind, testID }: RenderedThumbnailProps): ReactElement {
   const { services } = useRuntime();
   const [latestImage, setLatestImage] = useState<WovenImageState>({ status: 'loading' });
   const cachedUri = getCachedUris(chart).get(kind);
@@ -42,5 +48,6 @@ export function useRenderedImage(chart: Chart, kind: ThumbnailKind): WovenImageS
     return () => clearTimeout(timer);
   }, [services, chart, kind, cachedUri]);
 
-  return cachedUri === undefined ? latestImage : { status: 'ready', uri: cachedUri };
+  const image: WovenImageState = cachedUri === undefined ? latestImage : { status: 'ready', uri: cachedUri };
+  return <WovenImage testID={testID} image={image} />;
 }
