@@ -74,6 +74,12 @@ test('getRegionInsideBorders excludes painted edge columns and keeps blank ones'
   expect(getRegionInsideBorders(chart)).toEqual({ rowIndex: 0, rowCount: 2, columnIndex: 2, columnCount: 4 });
 });
 
+test('getRegionInsideBorders excludes edge columns that overrides color', () => {
+  const chart = createChartFromRows(['AAAAAA'], { columnPalettes: { 0: [2], 5: [2] } });
+
+  expect(getRegionInsideBorders(chart)).toMatchObject({ columnIndex: 1, columnCount: 4 });
+});
+
 test('suggestPebbleColors pairs the color of a blank chart with the active color', () => {
   const chart = createChartFromRows(['AAAA']);
 

@@ -66,12 +66,10 @@ export function fillPebbleRows(chart: Chart, region: Selection, pattern: PebbleP
 
 /**
  * Returns the chart without the borders at its left and right edges, or all of it if nothing else remains.
- * A column of palette index 0 counts as unpainted rather than as a border.
+ * A column that displays palette index 0 counts as unpainted rather than as a border.
  */
 export function getRegionInsideBorders(chart: Chart): Selection {
-  const borderFlags = getColumnColors(chart).map(
-    (colors, columnIndex) => colors.length === 1 && chart.cells[columnIndex] !== 0,
-  );
+  const borderFlags = getColumnColors(chart).map((colors) => colors.length === 1 && colors[0] !== 0);
   const hasInterior = borderFlags.includes(false);
   const startIndex = hasInterior ? borderFlags.indexOf(false) : 0;
   const endIndex = hasInterior ? borderFlags.lastIndexOf(false) + 1 : chart.width;
