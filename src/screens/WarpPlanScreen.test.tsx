@@ -1,16 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createChartFromRows } from '@dev/testing/chartBuilders';
-import { renderEditor } from '@dev/testing/editorScreen';
+import { readStoredChart, renderEditor } from '@dev/testing/editorScreen';
+import { openScreenDuringChartRead } from '@dev/testing/pendingChartRead';
 import { enterText, pressButton, pressControl, relaunchApp } from '@dev/testing/renderApp';
 
 const INKLE_CHART = createChartFromRows(['AABBA'], { weaveType: 'inkle' });
 
 async function openWarpPlan(chart = INKLE_CHART) {
-  const { services } = await renderEditor(chart);
+  const storedChart = await renderEditor(chart);
   await pressButton('Actions for Test');
   await pressButton('Warp plan');
-  return services;
+  return storedChart;
 }
 
 test('an inkle draft has a heddled row and an open row', async () => {
@@ -44,6 +45,26 @@ test('an invalid field shows its error and no results', async () => {
   expect(screen.getByLabelText('Warp length: –')).toBeOnTheScreen();
 });
 
+test('text that becomes invalid restores the value from before it was typed', async () => {
+  const storedChart = await openWarpPlan();
+  await enterText('Finished length', '80');
+  fireEvent(screen.getByLabelText('Finished length'), 'blur', { nativeEvent: {} });
+
+  for (const text of ['1', '1,', '1,2', '1,20', '1,200']) await enterText('Finished length', text);
+
+  expect((await readStoredChart(storedChart)).warpPlanInputs.finishedLength).toBe(80);
+});
+
+test('the printout uses the measurements on the screen', async () => {
+  const { services } = await openWarpPlan();
+  await enterText('Finished length', '93');
+
+  await pressButton('Print or save as PDF');
+  await pressButton('Print');
+
+  expect(services.printRequests[0].html).toContain('>133.5 in<');
+});
+
 test('changing the unit describes the same band', async () => {
   await openWarpPlan();
 
@@ -62,7 +83,7 @@ test('the threads per column change the thread count', async () => {
 });
 
 test('the inputs are remembered after a relaunch', async () => {
-  const services = await openWarpPlan();
+  const { services } = await openWarpPlan();
   await pressControl('radio', 'Centimeters');
   await enterText('Sett', '2,5');
 
@@ -72,4 +93,44 @@ test('the inputs are remembered after a relaunch', async () => {
   await pressButton('Warp plan');
 
   expect(screen.getByLabelText('Band width: 2 cm')).toBeOnTheScreen();
+});
+
+describe('while the chart is being read', () => {
+  let settleRead: (error?: Error) => Promise<void>;
+
+  beforeEach(async () => {
+    settleRead = await openScreenDuringChartRead('WarpPlan');
+  });
+
+  test('the screen shows a skeleton, then the plan', async () => {
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+    await settleRead();
+
+    expect(screen.getByLabelText('Threads: 2')).toBeOnTheScreen();
+  });
+
+  test('the screen shows an error if the read fails', async () => {
+    await settleRead(new Error('I/O error'));
+
+    expect(screen.getByText('This chart could not be opened')).toBeOnTheScreen();
+  });
+
+  test('the Print sheet shows a skeleton, then its form', async () => {
+    await pressButton('Print or save as PDF');
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+    await settleRead();
+
+    expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled();
+  });
+
+  test('the Print sheet shows an error if the read fails', async () => {
+    await pressButton('Print or save as PDF');
+
+    await settleRead(new Error('I/O error'));
+
+    expect(screen.getByRole('heading', { name: 'Print or save as PDF' })).toBeOnTheScreen();
+    expect(screen.getByText('This chart could not be opened')).toBeOnTheScreen();
+  });
 });

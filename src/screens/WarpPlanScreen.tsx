@@ -6,14 +6,12 @@ import { PrintSheet } from '@/components/printing/PrintSheet';
 import { ChartErrorScreen } from '@/components/ui/ChartErrorScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { LargeTitleScreen } from '@/components/ui/LargeTitleScreen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { WarpPlanContent } from '@/components/weaving/WarpPlanContent';
+import { WarpPlanSkeleton } from '@/components/weaving/WarpPlanSkeleton';
 import { useOpenSheet } from '@/contexts/SheetContext';
 import { useChart } from '@/hooks/useChart';
 import { useChartDetails } from '@/hooks/useChartDetails';
 import type { ScreenProps } from '@/types/navigation';
-
-const SKELETON_HEIGHTS = [104, 280, 200];
 
 export function WarpPlanScreen({ route }: ScreenProps<'WarpPlan'>): ReactElement {
   const { chartId } = route.params;
@@ -37,9 +35,9 @@ export function WarpPlanScreen({ route }: ScreenProps<'WarpPlan'>): ReactElement
       }
     >
       {loadState.status === 'ready' ? (
-        <WarpPlanContent chartId={chartId} chart={loadState.chart} />
+        <WarpPlanContent chartId={chartId} initialChart={loadState.chart} />
       ) : (
-        SKELETON_HEIGHTS.map((height) => <Skeleton key={height} style={{ height }} />)
+        <WarpPlanSkeleton />
       )}
     </LargeTitleScreen>
   );

@@ -6,11 +6,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { WeaveType } from '@/domain/chart/chart';
 import { encodeSurface } from '@/rendering/encodeSurface';
-import { tapCell } from '@dev/testing/canvasTouches';
+import { tapCell, tapHeader } from '@dev/testing/canvasTouches';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
 import { renderEditor } from '@dev/testing/editorScreen';
+import { openScreenDuringChartRead } from '@dev/testing/pendingChartRead';
 import { decodePng, getNearestColorLetter } from '@dev/testing/pngPixels';
-import { advanceTime, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, enterText, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
 
 import { LibraryScreen } from './LibraryScreen';
 
@@ -135,13 +136,65 @@ test('a chart that is not in the library shows an error', async () => {
   expect(screen.getByText('This chart could not be opened')).toBeOnTheScreen();
 });
 
-test("the tablet Editor's side panel follows an edit", async () => {
-  const tabletMetrics = { width: 1180, height: 820, scale: 1, fontScale: 1 };
-  Dimensions.set({ window: tabletMetrics, screen: tabletMetrics });
-  await renderEditor(createChartFromRows(ROWS));
-  await layOutView(await screen.findByLabelText('Live preview of the woven band'));
+test('a skeleton shows until the chart has been read', async () => {
+  const settleRead = await openScreenDuringChartRead('WovenView');
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 
-  await tapCell({ width: 5, height: 2 }, { rowIndex: 0, columnIndex: 2 });
+  await settleRead();
 
-  expect(readRow(FIRST_ROW_Y, 'Live preview of the woven band')).toBe('.....CABAB.....');
+  expect(screen.getByTestId('woven-view')).toBeOnTheScreen();
+});
+
+test('a failed read shows an error', async () => {
+  const settleRead = await openScreenDuringChartRead('WovenView');
+
+  await settleRead(new Error('I/O error'));
+
+  expect(screen.getByText('This chart could not be opened')).toBeOnTheScreen();
+});
+
+describe("the tablet Editor's side panel", () => {
+  const CHART_SIZE = { width: 5, height: 2 };
+  const PANEL_LABEL = 'Live preview of the woven band';
+
+  async function tapFirstRowCell(columnIndex: number): Promise<void> {
+    await tapCell(CHART_SIZE, { rowIndex: 0, columnIndex });
+  }
+
+  async function readPanelRow(): Promise<string> {
+    await advanceTime(250);
+    return readRow(FIRST_ROW_Y, PANEL_LABEL);
+  }
+
+  beforeEach(async () => {
+    const tabletMetrics = { width: 1180, height: 820, scale: 1, fontScale: 1 };
+    Dimensions.set({ window: tabletMetrics, screen: tabletMetrics });
+    await renderEditor(createChartFromRows(ROWS));
+    await layOutView(await screen.findByLabelText(PANEL_LABEL));
+  });
+
+  test('follows edits', async () => {
+    await tapFirstRowCell(1);
+    await tapFirstRowCell(2);
+
+    expect(await readPanelRow()).toBe('.....CBBAB.....');
+  });
+
+  test('follows an undo', async () => {
+    await tapFirstRowCell(2);
+    expect(await readPanelRow()).toBe('.....CABAB.....');
+
+    await pressButton('Undo');
+
+    expect(await readPanelRow()).toBe('.....CAAAB.....');
+  });
+
+  test('follows a change of width', async () => {
+    await tapHeader(CHART_SIZE, 'column', 1);
+    await enterText('To column', '3');
+
+    await pressButton('Delete');
+
+    expect(await readPanelRow()).toBe('......CAB......');
+  });
 });

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
@@ -22,7 +22,9 @@ export function PrintSheet({ chartId }: { chartId: string }): ReactElement {
   return (
     <Sheet title={t('weaving.print.title')}>
       {loadState.status === 'loading' ? (
-        <Skeleton style={styles.skeleton} />
+        <View accessible role="progressbar" aria-label={t('common.loading')}>
+          <Skeleton style={styles.skeleton} />
+        </View>
       ) : (
         <EmptyState
           icon={TriangleAlert}

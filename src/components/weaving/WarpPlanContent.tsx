@@ -1,9 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChartThumbnail } from '@/components/thumbnails/ChartThumbnail';
+import { ChartPreview } from '@/components/thumbnails/ChartPreview';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
@@ -19,10 +19,17 @@ import { WarpDraft } from './WarpDraft';
 import { WarpPlanFields } from './WarpPlanFields';
 import { YarnRow } from './YarnRow';
 
-export function WarpPlanContent({ chartId, chart }: { chartId: string; chart: Chart }): ReactElement {
+interface WarpPlanContentProps {
+  chartId: string;
+  initialChart: Chart;
+}
+
+export function WarpPlanContent({ chartId, initialChart }: WarpPlanContentProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const windowLayout = useWindowLayout();
+  // Each keystroke saves a new Chart with the same cells, which would be scanned and rendered again.
+  const [chart] = useState(initialChart);
   const form = useWarpPlanForm(chartId, chart);
   const { headings, warning, warpEnds, shedLabels, totals, results, yarns, assumptions } = describeWarpPlan(
     t,
@@ -37,7 +44,7 @@ export function WarpPlanContent({ chartId, chart }: { chartId: string; chart: Ch
     <>
       {warning !== null && <Banner icon={TriangleAlert} tone="warning" message={warning} />}
       <Section cardStyle={styles.summary}>
-        <ChartThumbnail chartId={chartId} width={60} />
+        <ChartPreview chart={chart} width={60} />
         <View style={styles.totals}>
           <FigureGrid figures={totals} columnCount={totals.length} />
         </View>

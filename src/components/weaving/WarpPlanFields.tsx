@@ -65,6 +65,7 @@ export function WarpPlanFields({ chart, form }: { chart: Chart; form: WarpPlanFo
                     field.onChange(text);
                     form.saveField(name, text);
                   }}
+                  onBlur={form.confirmInputs}
                   error={
                     fieldState.invalid
                       ? t(`weaving.plan.errors.${ERROR_KEYS[name]}`, { max: MAX_LOSS_PERCENT })

@@ -17,7 +17,7 @@ import {
   type WarpPlanField,
   type WarpPlanInputs,
 } from '@/domain/weaving/warpPlanInputs';
-import { getEffectiveWeaveType, WEAVE_STRUCTURES } from '@/domain/weaving/weaveStructure';
+import { getEffectiveWeaveType, getWeaveStructure } from '@/domain/weaving/weaveStructure';
 import { findExcessColors } from '@/domain/weaving/weavingCheck';
 
 export function getFieldUnitLabel(t: TFunction, field: WarpPlanField, unit: LengthUnit): string {
@@ -47,15 +47,22 @@ function describeResults(t: TFunction, plan: WarpPlan, unit: LengthUnit): Figure
   ];
 }
 
+function describeThreading(t: TFunction, chart: Chart, inputs: WarpPlanInputs): string {
+  const { patternSource } = getWeaveStructure(chart);
+  const count = getEndsPerColumn(chart, inputs);
+  if (patternSource === 'warp' && count === 3)
+    return t('weaving.plan.assumptions.threading.groundAndPattern');
+  return t(`weaving.plan.assumptions.threading.${patternSource}`, { count });
+}
+
 function describeAssumptions(t: TFunction, chart: Chart, inputs: WarpPlanInputs): string[] {
-  const weaveType = getEffectiveWeaveType(chart);
-  const { patternSource } = WEAVE_STRUCTURES[weaveType];
   const weftNames = getWeftColors(chart).map((paletteIndex) => getColorName(chart.palette[paletteIndex]));
 
   return [
-    ...(weaveType === chart.weaveType ? [] : [t('weaving.check.inklePickUp')]),
-    t(`weaving.plan.assumptions.threading.${patternSource}`, { count: getEndsPerColumn(chart, inputs) }),
+    ...(getEffectiveWeaveType(chart) === chart.weaveType ? [] : [t('weaving.check.inklePickUp')]),
+    describeThreading(t, chart, inputs),
     t('weaving.plan.assumptions.heddles'),
+    t('weaving.plan.assumptions.densities'),
     t('weaving.plan.assumptions.lengths'),
     t('weaving.plan.assumptions.startingValues'),
     t('weaving.plan.assumptions.weft'),

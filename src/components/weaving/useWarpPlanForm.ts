@@ -20,11 +20,13 @@ import { useChartOptionsUpdate } from './useChartOptionsUpdate';
 
 export interface WarpPlanForm {
   control: Control<WarpPlanFormValues, unknown, Record<WarpPlanField, number>>;
-  /** The last valid value of each field, at full precision. */
+  /** The saved values, at full precision. */
   inputs: WarpPlanInputs;
   hasErrors: boolean;
-  /** Does nothing if `text` is invalid. */
+  /** Invalid `text` restores the confirmed value, so that typing `1,200` does not leave 1.2 saved. */
   saveField: (field: WarpPlanField, text: string) => void;
+  /** Call it when a field loses focus. */
+  confirmInputs: () => void;
   saveInputs: (inputs: WarpPlanInputs) => void;
   changeUnit: (unit: LengthUnit) => void;
 }
@@ -32,6 +34,7 @@ export interface WarpPlanForm {
 export function useWarpPlanForm(chartId: string, chart: Chart): WarpPlanForm {
   const updateOptions = useChartOptionsUpdate(chartId);
   const [inputs, setInputs] = useState(() => getWarpPlanInputs(chart));
+  const [confirmedInputs, setConfirmedInputs] = useState(inputs);
   const { control, formState, reset } = useForm({
     resolver: zodResolver(warpPlanFormSchema),
     mode: 'onChange',
@@ -45,12 +48,13 @@ export function useWarpPlanForm(chartId: string, chart: Chart): WarpPlanForm {
 
   function saveField(field: WarpPlanField, text: string): void {
     const result = warpPlanFormSchema.shape[field].safeParse(text);
-    if (result.success) saveInputs({ ...inputs, [field]: result.data });
+    saveInputs({ ...inputs, [field]: result.data ?? confirmedInputs[field] });
   }
 
   function changeUnit(unit: LengthUnit): void {
     const convertedInputs = convertWarpPlanInputs(inputs, unit);
     saveInputs(convertedInputs);
+    setConfirmedInputs(convertedInputs);
     reset(formatWarpPlanInputs(convertedInputs));
   }
 
@@ -59,6 +63,7 @@ export function useWarpPlanForm(chartId: string, chart: Chart): WarpPlanForm {
     inputs,
     hasErrors: Object.keys(formState.errors).length > 0,
     saveField,
+    confirmInputs: () => setConfirmedInputs(inputs),
     saveInputs,
     changeUnit,
   };

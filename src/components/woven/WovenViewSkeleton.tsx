@@ -13,7 +13,12 @@ export function WovenViewSkeleton({ name }: { name: string }): ReactElement {
   return (
     <>
       <ScreenHeader title={name} subtitle={t('common.loading')} />
-      <View style={[styles.viewer, { backgroundColor: colors.surface }]}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        style={[styles.viewer, { backgroundColor: colors.surface }]}
+      >
         <Skeleton style={styles.band} />
       </View>
     </>

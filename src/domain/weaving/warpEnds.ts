@@ -26,11 +26,20 @@ export function getWarpColors(chart: Chart): number[][] {
   );
 }
 
-/** Returns the displayed palette index of every warp end, in warping order. Even indices are heddled. */
+/**
+ * Returns the displayed palette index of every warp end, in warping order. Even indices are heddled. With
+ * an odd `endsPerColumn` the ground takes the extra end: ground, pattern, ground.
+ */
 export function getWarpEnds(chart: Chart, endsPerColumn: number): number[] {
-  return getWarpColors(chart).flatMap((colors) =>
-    Array.from({ length: endsPerColumn }, (_, endOffset) => colors[endOffset % colors.length]),
-  );
+  const groundColors = getGroundColors(chart);
+  return getWarpColors(chart).flatMap((colors, columnIndex) => {
+    const isGroundDarker = colors[1] === groundColors[columnIndex];
+    const startOffset = endsPerColumn % 2 === 1 && isGroundDarker ? 1 : 0;
+    return Array.from(
+      { length: endsPerColumn },
+      (_, endOffset) => colors[(startOffset + endOffset) % colors.length],
+    );
+  });
 }
 
 /** Returns the displayed palette indices that a supplementary weft supplies, in palette order. */

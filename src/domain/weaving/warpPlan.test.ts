@@ -111,6 +111,14 @@ test('endsPerColumn replaces the number of the weave structure', () => {
   expect(getWarpEnds(createChartFromRows(['A', 'B'], { weaveType: 'warpFloat' }), 3)).toEqual([0, 1, 0]);
 });
 
+test('a dark ground takes two of three ends per column', () => {
+  const palette = [{ hex: '#000000' }, { hex: '#FFFFFF' }];
+
+  expect(getWarpEnds(createChartFromRows(['A', 'B'], { weaveType: 'warpFloat', palette }), 3)).toEqual([
+    0, 1, 0,
+  ]);
+});
+
 test('plain inkle ignores a stored endsPerColumn', () => {
   expect(getWarpEnds(createChartFromRows(['AB'], { weaveType: 'inkle' }), 3)).toEqual([0, 1]);
 });

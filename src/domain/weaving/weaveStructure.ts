@@ -15,7 +15,7 @@ export interface WeaveStructure {
 }
 
 /** docs/weaving.md gives the source of each value. */
-export const WEAVE_STRUCTURES: Readonly<Record<WeaveType, WeaveStructure>> = {
+const WEAVE_STRUCTURES: Readonly<Record<WeaveType, WeaveStructure>> = {
   pickup: { endsPerColumn: 2, patternSource: 'warp', defaultFloatLimit: 5, cycleRowCount: 1 },
   pebble: { endsPerColumn: 2, patternSource: 'warp', defaultFloatLimit: 3, cycleRowCount: 4 },
   warpFloat: { endsPerColumn: 2, patternSource: 'warp', defaultFloatLimit: 5, cycleRowCount: 1 },
