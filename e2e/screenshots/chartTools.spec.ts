@@ -21,7 +21,7 @@ test.beforeEach(async ({ page }) => {
   await getCanvasRect(page);
 });
 
-test('row and column menus', async ({ page }) => {
+test('row menu', async ({ page }) => {
   await tapHeader(page, DIAMOND_PATH_SIZE, 'row', 2);
   await captureScreenshot(page, 'tools-row-menu');
 
@@ -32,7 +32,9 @@ test('row and column menus', async ({ page }) => {
   await fillField(page, 'Rows to insert', '2');
   await tapButton(page, 'Insert after');
   await captureScreenshot(page, 'tools-rows-inserted');
+});
 
+test('column menu', async ({ page }) => {
   await tapHeader(page, DIAMOND_PATH_SIZE, 'column', 5);
   await fillField(page, 'To column', '9');
   await captureScreenshot(page, 'tools-column-menu');
@@ -43,6 +45,8 @@ test('row and column menus', async ({ page }) => {
 
 test('color editor', async ({ page }) => {
   await tapButton(page, 'Edit colors');
+  await captureScreenshot(page, 'tools-colors-unchanged');
+
   await fillField(page, 'Hex', '#8C2F4B');
   await getTextField(page, 'Hex').blur();
   await captureScreenshot(page, 'tools-colors');
@@ -76,7 +80,6 @@ test('full palette', async ({ page }) => {
 
 test('guidelines', async ({ page }) => {
   await tapButton(page, 'Guidelines');
-  await tapButton(page, 'Decrease Spacing in columns');
   await captureScreenshot(page, 'tools-guidelines');
 
   await fillField(page, 'Spacing in columns', '101');

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { RADIUS, SPACING } from '@/theme/layout';
 
-import { ChartFigure, type ChartFigureProps } from './ChartFigure';
+import { ChartFigure, PREVIEW_HEIGHT, type ChartFigureProps } from './ChartFigure';
 
 interface ChartComparisonProps {
   source: ChartFigureProps;
@@ -19,7 +19,9 @@ export function ChartComparison({ source, result }: ChartComparisonProps): React
   return (
     <View style={[styles.card, { borderColor: colors.border }]}>
       <ChartFigure {...source} />
-      <ArrowRight size={22} color={colors.textMuted} style={styles.arrow} />
+      <View style={styles.arrow}>
+        <ArrowRight size={22} color={colors.textMuted} />
+      </View>
       <ChartFigure {...result} />
     </View>
   );
@@ -27,5 +29,5 @@ export function ChartComparison({ source, result }: ChartComparisonProps): React
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.card },
-  arrow: { marginTop: 61 },
+  arrow: { height: PREVIEW_HEIGHT, justifyContent: 'center' },
 });

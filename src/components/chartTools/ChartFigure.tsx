@@ -18,6 +18,7 @@ export interface ChartFigureProps {
 }
 
 const PREVIEW_WIDTH = 108;
+export const PREVIEW_HEIGHT = 144;
 
 /** A chart's woven preview above its label and size. */
 export function ChartFigure({ label, chart, isLoading = false }: ChartFigureProps): ReactElement {
@@ -49,13 +50,7 @@ export function ChartFigure({ label, chart, isLoading = false }: ChartFigureProp
 
 const styles = StyleSheet.create({
   figure: { flex: 1, alignItems: 'center' },
-  preview: {
-    width: PREVIEW_WIDTH,
-    aspectRatio: 3 / 4,
-    marginBottom: SPACING.sm,
-    borderRadius: RADIUS.medium,
-    overflow: 'hidden',
-  },
+  preview: { width: PREVIEW_WIDTH, height: PREVIEW_HEIGHT, marginBottom: SPACING.sm },
   fill: { flex: 1, borderRadius: RADIUS.medium },
   emptyFrame: { alignItems: 'center', justifyContent: 'center', borderWidth: 1.5, borderStyle: 'dashed' },
   label: { textAlign: 'center' },

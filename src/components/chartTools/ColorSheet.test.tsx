@@ -50,6 +50,16 @@ test('an incomplete hex shows its error on Apply, and not while it is typed', as
   expect(screen.getByText(HEX_ERROR)).toBeOnTheScreen();
 });
 
+test('selecting another color replaces an invalid hex and its error', async () => {
+  await openColorSheet();
+  await enterText('Hex', '#12GG34');
+
+  await pressControl('radio', /^Color 3/);
+
+  expect(screen.getByLabelText('Hex')).toHaveDisplayValue('#FF0000');
+  expect(screen.queryByText(HEX_ERROR)).not.toBeOnTheScreen();
+});
+
 test('Cancel discards the changes', async () => {
   const storedChart = await openColorSheet();
 
@@ -135,6 +145,16 @@ test('an invalid column number does not block a change to the whole chart', asyn
   await pressButton('Apply');
 
   expect((await readStoredChart(storedChart)).palette[1]).toEqual({ hex: '#1A2B3C' });
+});
+
+test('the sheet says when the chosen columns do not use the color', async () => {
+  await openColorSheet();
+
+  await pressControl('radio', 'Selected columns');
+  expect(screen.getByText('Not in these columns')).toBeOnTheScreen();
+  await pressButton('Increase To column');
+
+  expect(screen.queryByText('Not in these columns')).not.toBeOnTheScreen();
 });
 
 test('Reset removes the column overrides', async () => {

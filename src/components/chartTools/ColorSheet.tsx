@@ -11,6 +11,7 @@ import { MAX_PALETTE_SIZE, MAX_YARN_NAME_LENGTH } from '@/domain/chart/chart';
 import { getTargetColor } from '@/domain/colors/colorDraft';
 import { isColorInColumns } from '@/domain/colors/columnColors';
 import { useColorEditor } from '@/hooks/useColorEditor';
+import { SPACING } from '@/theme/layout';
 
 import { ApplyButtons } from './ApplyButtons';
 import { ColorScopeFields } from './ColorScopeFields';
@@ -84,5 +85,5 @@ export function ColorSheet({ isAddingColor = false }: ColorSheetProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10 },
+  content: { gap: SPACING.sm },
 });

@@ -6,9 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addCombinedChart } from '@/actions/chartTools/addCombinedChart';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet } from '@/contexts/SheetContext';
@@ -18,9 +16,8 @@ import { findChartSummary } from '@/domain/library/library';
 import { useChart } from '@/hooks/useChart';
 import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 
-import { ChartComparison } from './ChartComparison';
-import { RefusalBanner } from './RefusalBanner';
 import { catchRefusal } from './refusals';
+import { ResultPreviewSheet } from './ResultPreviewSheet';
 import { SecondChartRow } from './SecondChartRow';
 
 export function CombineSheet(): ReactElement {
@@ -56,22 +53,22 @@ export function CombineSheet(): ReactElement {
     showToast({ title: t('chartTools.combine.done', { name }) });
   }
 
-  const footer = (
-    <>
-      {outcome?.refusal && <RefusalBanner {...outcome.refusal} />}
-      {second && loadState.status === 'failed' && (
-        <RefusalBanner {...t('common.chartError', { returnObjects: true })} />
-      )}
-      <Button
-        label={t('chartTools.combine.confirm')}
-        disabled={!combinedChart}
-        onPress={createCombinedChart}
-      />
-    </>
-  );
-
   return (
-    <Sheet title={t('chartTools.combine.title')} subtitle={t('chartTools.combine.subtitle')} footer={footer}>
+    <ResultPreviewSheet
+      title={t('chartTools.combine.title')}
+      subtitle={t('chartTools.combine.subtitle')}
+      source={{ label: t('chartTools.combine.current'), chart }}
+      result={{
+        label: first && second ? getCombinedName(library, first, second) : t('chartTools.combine.result'),
+        chart: combinedChart,
+        isLoading: second !== undefined && loadState.status === 'loading',
+      }}
+      refusal={
+        loadState.status === 'failed' ? t('common.chartError', { returnObjects: true }) : outcome?.refusal
+      }
+      confirmLabel={t('chartTools.combine.confirm')}
+      onConfirm={createCombinedChart}
+    >
       <SecondChartRow summary={second} onSelect={setSecondChartId} />
       <SegmentedControl
         label={t('chartTools.combine.layout')}
@@ -82,19 +79,11 @@ export function CombineSheet(): ReactElement {
         value={layout}
         onChange={setSelectedLayout}
       />
-      <ChartComparison
-        source={{ label: t('chartTools.combine.current'), chart }}
-        result={{
-          label: first && second ? getCombinedName(library, first, second) : t('chartTools.combine.result'),
-          chart: combinedChart,
-          isLoading: second !== undefined && loadState.status === 'loading',
-        }}
-      />
       {paddingRowCount > 0 && (
         <AppText variant="caption" weight="medium" color="textMuted">
           {t('chartTools.combine.padding', { count: paddingRowCount })}
         </AppText>
       )}
-    </Sheet>
+    </ResultPreviewSheet>
   );
 }

@@ -10,7 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { clampNumber } from '@/domain/clampNumber';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { THUMB_SIZE, useSliderGesture } from '@/hooks/useSliderGesture';
-import { MIN_TOUCH_SIZE, SHADOWS } from '@/theme/layout';
+import { MIN_TOUCH_SIZE, SHADOWS, SPACING } from '@/theme/layout';
 
 interface GradientSliderProps {
   label: string;
@@ -45,48 +45,53 @@ export function GradientSlider({
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        // On iOS, role="slider" does not set the adjustable trait.
-        accessibilityRole="adjustable"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={valueText}
-        onLayout={onLayout}
-        style={styles.slider}
-      >
-        <View style={styles.labels}>
-          <FieldLabel>{label}</FieldLabel>
-          <AppText variant="caption" weight="bold" style={styles.value}>
-            {valueText}
-          </AppText>
-        </View>
-        <View>
-          <LinearGradient
-            colors={trackColors}
-            start={{ x: 0, y: 0.5 }}
-            end={{ x: 1, y: 0.5 }}
-            style={styles.track}
-          />
-          <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.outline }]} />
-          <Animated.View
-            style={[styles.thumb, { backgroundColor: thumbColor, borderColor: colors.onPrimary }, thumbStyle]}
-          />
-        </View>
+    <View
+      accessible
+      // On iOS, role="slider" does not set the adjustable trait.
+      accessibilityRole="adjustable"
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      onLayout={onLayout}
+    >
+      <View style={styles.labels}>
+        <FieldLabel>{label}</FieldLabel>
+        <AppText variant="caption" weight="bold" style={styles.value}>
+          {valueText}
+        </AppText>
       </View>
-    </GestureDetector>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View style={styles.touchArea}>
+          <View>
+            <LinearGradient
+              colors={trackColors}
+              start={{ x: 0, y: 0.5 }}
+              end={{ x: 1, y: 0.5 }}
+              style={styles.track}
+            />
+            <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.outline }]} />
+            <Animated.View
+              style={[
+                styles.thumb,
+                { backgroundColor: thumbColor, borderColor: colors.onPrimary },
+                thumbStyle,
+              ]}
+            />
+          </View>
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { minHeight: MIN_TOUCH_SIZE, gap: 4 },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
   value: { fontVariant: ['tabular-nums'] },
+  touchArea: { height: MIN_TOUCH_SIZE, paddingTop: SPACING.xs },
   track: { height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2 },
   outline: { borderWidth: StyleSheet.hairlineWidth, borderRadius: THUMB_SIZE / 2 },
   thumb: {

@@ -1,6 +1,7 @@
 import type { LinearGradientProps } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { convertHsbToHex, MAX_HSB, type HsbChannel, type HsbColor } from '@/domain/colors/hsb';
 
@@ -26,7 +27,7 @@ export function HsbSliders({ hsb, onChange }: HsbSlidersProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <>
+    <View>
       {CHANNELS.map((channel) => (
         <GradientSlider
           key={channel}
@@ -39,6 +40,6 @@ export function HsbSliders({ hsb, onChange }: HsbSlidersProps): ReactElement {
           onChange={(value) => onChange(channel, value)}
         />
       ))}
-    </>
+    </View>
   );
 }

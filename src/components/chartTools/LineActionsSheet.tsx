@@ -1,6 +1,6 @@
+import CaretsToAxisDashedHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-horizontal';
+import CaretsToAxisDashedVertical from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Copy from 'lucide-react-native/icons/copy';
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet } from '@/contexts/SheetContext';
 import type { Axis, IndexRange } from '@/domain/chart/chart';
-import type { NumberRange } from '@/domain/chart/rowNumbers';
 import { createLineSelection } from '@/domain/chart/selection';
 import {
   getDefaultLineRange,
@@ -25,8 +24,7 @@ import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 
 import { InsertLinesForm } from './InsertLinesForm';
 import { LineRangeFields } from './LineRangeFields';
-import { RefusalBanner } from './RefusalBanner';
-import { catchRefusal, type Refusal } from './refusals';
+import { catchRefusal } from './refusals';
 
 interface LineActionsSheetProps {
   axis: Axis;
@@ -39,7 +37,6 @@ export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactE
   const runtime = useRuntime();
   const closeSheet = useCloseSheet();
   const { chart } = useChartSnapshot();
-  const [refusal, setRefusal] = useState<Refusal>();
   const [numberRange, setNumberRange] = useState(() => {
     const { selection } = runtime.editorStore.getState();
     return getLineNumberRange(chart, axis, range ?? getDefaultLineRange(chart, axis, selection));
@@ -53,17 +50,12 @@ export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactE
   const targetCount = numberRange.lastNumber - numberRange.firstNumber + 1;
   useCanvasOverlay('highlightedRegion', targetRegion);
 
-  function handleRangeChange(nextRange: NumberRange): void {
-    setNumberRange(nextRange);
-    setRefusal(undefined);
-  }
-
   function runOperation(operation: LineOperation): void {
     if (!targetRange) return;
     const outcome = catchRefusal(t, () => applyLineOperation(runtime, axis, targetRange, operation));
     if (outcome.refusal) {
       runtime.services.haptics.playWarning();
-      setRefusal(outcome.refusal);
+      showToast({ ...outcome.refusal, tone: 'warning' });
       return;
     }
 
@@ -84,14 +76,13 @@ export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactE
           ? t(`chartTools.${axis}.target`, { ...numberRange, count: targetCount })
           : t(`chartTools.${axis}.noTarget`)
       }
-      footer={refusal && <RefusalBanner {...refusal} />}
       isBackdropTransparent
     >
       <LineRangeFields
         axis={axis}
         lineCount={getLineCount(chart, axis)}
         value={numberRange}
-        onChange={handleRangeChange}
+        onChange={setNumberRange}
       />
       <InsertLinesForm
         axis={axis}
@@ -106,7 +97,7 @@ export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactE
         onPress={() => runOperation({ type: 'duplicate' })}
       />
       <ListRow
-        icon={axis === 'row' ? FlipHorizontal2 : FlipVertical2}
+        icon={axis === 'row' ? CaretsToAxisDashedVertical : CaretsToAxisDashedHorizontal}
         label={t('chartTools.lines.flip')}
         description={t(`chartTools.${axis}.flipDescription`)}
         disabled={!targetRange}

@@ -2,18 +2,15 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { commitEdit } from '@/actions/editor/commitEdit';
-import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet } from '@/contexts/SheetContext';
 import { mirrorAndExtend, type MirrorOptions } from '@/domain/lines/mirrorExtend';
 import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 
-import { ChartComparison } from './ChartComparison';
-import { RefusalBanner } from './RefusalBanner';
 import { catchRefusal } from './refusals';
+import { ResultPreviewSheet } from './ResultPreviewSheet';
 
 export function MirrorExtendSheet(): ReactElement {
   const { t } = useTranslation();
@@ -34,16 +31,16 @@ export function MirrorExtendSheet(): ReactElement {
     closeSheet();
   }
 
-  const footer = (
-    <>
-      {refusal && <RefusalBanner {...refusal} />}
-      {isUnchanged && <RefusalBanner {...t('chartTools.mirror.nothingToAdd', { returnObjects: true })} />}
-      <Button label={t('chartTools.mirror.confirm')} disabled={!edit || isUnchanged} onPress={extendChart} />
-    </>
-  );
-
   return (
-    <Sheet title={t('chartTools.mirror.title')} subtitle={t('chartTools.mirror.subtitle')} footer={footer}>
+    <ResultPreviewSheet
+      title={t('chartTools.mirror.title')}
+      subtitle={t('chartTools.mirror.subtitle')}
+      source={{ label: t('chartTools.mirror.current'), chart }}
+      result={{ label: t('chartTools.mirror.result'), chart: edit?.chart }}
+      refusal={isUnchanged ? t('chartTools.mirror.nothingToAdd', { returnObjects: true }) : refusal}
+      confirmLabel={t('chartTools.mirror.confirm')}
+      onConfirm={extendChart}
+    >
       <SegmentedControl
         label={t('chartTools.mirror.side')}
         options={[
@@ -59,10 +56,6 @@ export function MirrorExtendSheet(): ReactElement {
         value={hasSharedCenter}
         onChange={setHasSharedCenter}
       />
-      <ChartComparison
-        source={{ label: t('chartTools.mirror.current'), chart }}
-        result={{ label: t('chartTools.mirror.result'), chart: edit?.chart }}
-      />
-    </Sheet>
+    </ResultPreviewSheet>
   );
 }

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ChartPickerSheet } from '@/components/library/ChartPickerSheet';
 import { ChartThumbnail } from '@/components/thumbnails/ChartThumbnail';
@@ -53,11 +53,7 @@ export function SecondChartRow({ summary, onSelect }: SecondChartRowProps): Reac
       aria-label={t('chartTools.combine.change', { name })}
       label={name}
       description={t('chartTools.combine.secondDescription', { width, height })}
-      leading={
-        <View style={styles.thumbnail}>
-          <ChartThumbnail chartId={id} width={42} />
-        </View>
-      }
+      leading={<ChartThumbnail chartId={id} width={42} />}
       trailing={chevron}
       onPress={openPicker}
       style={[styles.row, { backgroundColor: colors.surface }]}
@@ -67,5 +63,4 @@ export function SecondChartRow({ summary, onSelect }: SecondChartRowProps): Reac
 
 const styles = StyleSheet.create({
   row: { minHeight: 76, paddingHorizontal: SPACING.md, borderRadius: RADIUS.card },
-  thumbnail: { borderRadius: RADIUS.small, overflow: 'hidden' },
 });
