@@ -22,6 +22,14 @@ async function rejectWrites({ services }: Runtime): Promise<void> {
     Promise.reject(new Error(`no space left for path "${path}"`));
 }
 
+/** After the first change, every chart load is queued behind a write that never ends. */
+async function suspendIndexWrites({ services }: Runtime): Promise<void> {
+  const { documentFileStore } = services;
+  const writeFile = documentFileStore.writeFile.bind(documentFileStore);
+  documentFileStore.writeFile = (path, contents) =>
+    path.startsWith(INDEX_PATH) ? new Promise(() => {}) : writeFile(path, contents);
+}
+
 async function corruptChartFile({ services, libraryStore }: Runtime, chartName: string): Promise<void> {
   for (const { id, name } of libraryStore.getState().library.values()) {
     if (name === chartName) await services.documentFileStore.writeFile(getChartPath(id), TRUNCATED_JSON);
@@ -49,6 +57,7 @@ const SCENARIOS: Record<string, Scenario | undefined> = {
   'large-library': { addData: addLargeLibrary },
   'long-text': { addData: addLongTextLibrary },
   'write-failure': { addData: addSampleLibrary, injectFault: rejectWrites },
+  'write-pending': { addData: addSampleLibrary, injectFault: suspendIndexWrites },
   'read-failure': { addData: addSampleLibrary, injectFault: rejectReads },
   'corrupt-files': {
     addData: addSampleLibrary,

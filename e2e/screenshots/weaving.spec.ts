@@ -3,14 +3,13 @@ import type { Page } from '@playwright/test';
 import { captureScreenshot, launchApp, tapButton } from '../support/app';
 import { dragAlongHeader, getCanvasRect, tapCell } from '../support/chartCanvas';
 import { test } from '../support/fixtures';
-import { createChart, getTextField, tapEditorMenuItem } from '../support/weaving';
+import { createChart, getTextField, openChart, tapEditorMenuItem } from '../support/weaving';
 
 const PEBBLE_CHART_SIZE = { width: 16, height: 30 };
+const AUTOSAVE_TIMEOUT_MS = 1000;
 
 async function openChartTool(page: Page, scenario: string, chartName: string, tool: string): Promise<void> {
-  await launchApp(page, scenario);
-  await page.getByPlaceholder(/^Search/).fill(chartName);
-  await tapButton(page, new RegExp(`^${chartName}`));
+  await openChart(page, scenario, chartName);
   await tapEditorMenuItem(page, tool);
 }
 
@@ -86,4 +85,21 @@ test('warp plan and print sheet of the largest chart', async ({ page }) => {
 
   await tapButton(page, 'Print or save as PDF');
   await captureScreenshot(page, 'weaving-print-page-limit');
+});
+
+test('the woven view, the warp plan and the print sheet while the chart is loading', async ({ page }) => {
+  await openChart(page, 'write-pending', 'Diamond path');
+  await page.getByRole('switch', { name: 'Lock' }).tap();
+  await page.waitForTimeout(AUTOSAVE_TIMEOUT_MS);
+
+  await tapButton(page, /^(Woven|Open woven view)$/);
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreenshot(page, 'woven-loading');
+
+  await tapButton(page, 'Back');
+  await tapEditorMenuItem(page, 'Warp plan');
+  await captureScreenshot(page, 'weaving-plan-loading');
+
+  await tapButton(page, 'Print or save as PDF');
+  await captureScreenshot(page, 'weaving-print-loading');
 });

@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { captureScreenshot, launchApp, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
+import { openChart } from '../support/weaving';
 
 async function openWovenView(page: Page, chartName: string, scenario = 'examples'): Promise<void> {
-  await launchApp(page, scenario);
-  await page.getByPlaceholder(/^Search/).fill(chartName);
-  await tapButton(page, chartName);
+  await openChart(page, scenario, chartName);
   await tapButton(page, /^(Woven|Open woven view)$/);
   await page.getByRole('img', { name: 'Woven band', exact: true }).waitFor();
 }
@@ -32,8 +31,7 @@ test('sample bands', async ({ page }) => {
 
 test('the live side panel', async ({ page }, { project }) => {
   test.skip(!project.name.startsWith('tablet'), 'Only the tablet layout has a side panel.');
-  await launchApp(page, 'examples');
-  await tapButton(page, 'Diamond path');
+  await openChart(page, 'examples', 'Diamond path');
   await page.getByRole('img', { name: 'Live preview of the woven band' }).waitFor();
   await captureScreenshot(page, 'woven-side-panel');
 });

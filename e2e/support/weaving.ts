@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import type { ChartSize } from '@/domain/chart/chart';
 
-import { tapButton } from './app';
+import { launchApp, tapButton } from './app';
 import { getCanvasRect } from './chartCanvas';
 
 export function getTextField(page: Page, name: string): Locator {
@@ -24,6 +24,12 @@ export async function createChart(
   await page.getByRole('radio', { name: structure }).tap();
   await tapButton(page, 'Create chart');
   await getCanvasRect(page);
+}
+
+export async function openChart(page: Page, scenario: string, chartName: string): Promise<void> {
+  await launchApp(page, scenario);
+  await page.getByPlaceholder(/^Search/).fill(chartName);
+  await tapButton(page, new RegExp(`^${chartName}`));
 }
 
 export async function tapEditorMenuItem(page: Page, label: string): Promise<void> {
