@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 // In React Native an icon does not shrink, and focus does not scroll a sheet's clipping container.
 const NATIVE_LAYOUT_RULES = `
@@ -9,6 +9,7 @@ const NATIVE_LAYOUT_RULES = `
 /** Supplies the React Native APIs that the app uses and react-native-web lacks. */
 export function installReactNativeShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
 
   document.head.append(Object.assign(document.createElement('style'), { textContent: NATIVE_LAYOUT_RULES }));
 

@@ -31,10 +31,11 @@ export function useOpenSheet(): (element: ReactElement) => void {
 export function useCloseSheet(): () => void {
   const { sheetStore } = useRuntime();
   const sheetId = useSheetId();
-  return useCallback(
-    () => sheetStore.getState().updateEntry(sheetId, { isClosing: true }),
-    [sheetStore, sheetId],
-  );
+  return useCallback(() => {
+    // On Android the keyboard would stay open if the Tracker's key listener took the focus from a field.
+    if (selectTopEntry(sheetStore.getState())?.id === sheetId) Keyboard.dismiss();
+    sheetStore.getState().updateEntry(sheetId, { isClosing: true });
+  }, [sheetStore, sheetId]);
 }
 
 export function useIsSheetOpen(): boolean {

@@ -22,7 +22,9 @@ export function useScrollToFocusedInput(): FocusedInputScroll {
     if (!focusedInput || !contentRef.current) return;
     focusedInput.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const overflowHeight = top + height + INPUT_BOTTOM_MARGIN - viewportHeight;
-      if (overflowHeight > 0) scrollViewRef.current?.scrollTo({ y: Math.min(top, overflowHeight) });
+      if (overflowHeight <= 0) return;
+      // A sheet's height animates, so an animated scroll would end at an offset for an earlier height.
+      scrollViewRef.current?.scrollTo({ y: Math.min(top, overflowHeight), animated: false });
     });
   }
 

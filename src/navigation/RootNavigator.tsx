@@ -17,6 +17,8 @@ import { WarpPlanScreen } from '@/screens/WarpPlanScreen';
 import { WovenViewScreen } from '@/screens/WovenViewScreen';
 import type { RootStackParamList } from '@/types/navigation';
 
+import { TransitionTouchGuard } from './TransitionTouchGuard';
+
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // From iOS 26 the back swipe starts anywhere on the screen, so it would take strokes and pans.
@@ -30,7 +32,10 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <TransitionTouchGuard>{children}</TransitionTouchGuard>}
+        >
           <Stack.Screen name="Library" component={LibraryScreen} />
           <Stack.Screen name="Editor" component={EditorScreen} options={CANVAS_SCREEN_OPTIONS} />
           <Stack.Screen name="WovenView" component={WovenViewScreen} options={CANVAS_SCREEN_OPTIONS} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
@@ -13,6 +13,7 @@ import {
 } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorToken;
   /** Overrides the variant's weight. */

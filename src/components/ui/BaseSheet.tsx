@@ -63,7 +63,8 @@ export function BaseSheet({
       canDragToClose={onDismissRequest === undefined}
       onDismissRequest={requestDismissal}
     >
-      <View onAccessibilityEscape={requestDismissal} style={styles.fill}>
+      {/* A flattened view has no native view to receive VoiceOver's escape gesture. */}
+      <View collapsable={false} onAccessibilityEscape={requestDismissal} style={styles.fill}>
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
           {!isCondensed && <SheetHeader {...headerProps} />}
         </View>

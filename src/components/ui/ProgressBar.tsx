@@ -18,6 +18,7 @@ export function ProgressBar({ label, ratio, fillColor, style }: ProgressBarProps
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

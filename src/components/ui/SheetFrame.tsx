@@ -7,12 +7,12 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet, useSheetId } from '@/contexts/SheetContext';
-import { useTheme } from '@/contexts/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useSheetBounds } from '@/hooks/useSheetBounds';
 import { SHEET_ANIMATION_MS } from '@/theme/layout';
 
 import { SheetBackground } from './SheetBackground';
+import { HANDLE_HEIGHT, SheetHandle } from './SheetHandle';
 
 interface SheetFrameProps extends PropsWithChildren {
   /** The height that `children` need. The sheet is limited to the window. */
@@ -24,8 +24,6 @@ interface SheetFrameProps extends PropsWithChildren {
   onDismissRequest: () => void;
 }
 
-const HANDLE_HEIGHT = 24;
-
 /** The backdrop, the animated panel and the keyboard handling of a sheet. */
 export function SheetFrame({
   contentHeight,
@@ -36,7 +34,6 @@ export function SheetFrame({
   children,
 }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { sheetStore } = useRuntime();
   const sheetId = useSheetId();
   const closeSheet = useCloseSheet();
@@ -88,7 +85,7 @@ export function SheetFrame({
         enableDynamicSizing={false}
         enableOverDrag={false}
         enablePanDownToClose={canDragToClose}
-        handleIndicatorStyle={[styles.handleIndicator, { backgroundColor: colors.switchTrack }]}
+        handleComponent={SheetHandle}
         keyboardBlurBehavior="restore"
         onClose={closeSheet}
         snapPoints={[height]}
@@ -103,5 +100,4 @@ export function SheetFrame({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: 'black' },
-  handleIndicator: { width: 38, opacity: 0.6 },
 });

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type Text } from 'react-native';
 
-import { SHEET_MARGIN, SPACING } from '@/theme/layout';
+import { SHEET_ANIMATION_MS, SHEET_MARGIN, SPACING } from '@/theme/layout';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from './AppText';
@@ -21,11 +21,22 @@ export function SheetHeader({
   headerLeading,
   headerTrailing,
 }: SheetHeaderProps): ReactElement {
+  const titleRef = useRef<Text>(null);
+
+  // The control that had the screen reader's focus is now hidden.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }, SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <View style={styles.header}>
       {headerLeading}
       <View style={styles.text}>
         <AppText
+          ref={titleRef}
           role="heading"
           variant="heading"
           numberOfLines={3}

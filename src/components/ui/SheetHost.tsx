@@ -7,7 +7,11 @@ import { selectTopEntry } from '@/stores/sheetStore';
 
 import { SheetLayer } from './SheetLayer';
 
-/** Renders the open sheets above `children`. */
+/**
+ * Renders the open sheets above `children`. A phone hit-tests a touch on the UI thread, so a tap that
+ * was queued while JavaScript was busy can target a layer that has since been covered or closed. Each
+ * layer captures such a touch before its controls receive it.
+ */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const { sheetStore } = useRuntime();
   const entries = useStore(sheetStore, (state) => state.entries);
@@ -15,7 +19,12 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <>
-      <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.screens}>
+      <View
+        aria-hidden={topEntry !== undefined}
+        collapsable={false}
+        onStartShouldSetResponderCapture={() => selectTopEntry(sheetStore.getState()) !== undefined}
+        style={styles.screens}
+      >
         {children}
       </View>
       {entries.map((entry) => (

@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { SheetIdContext } from '@/contexts/SheetContext';
-import type { SheetEntry } from '@/stores/sheetStore';
+import { selectTopEntry, type SheetEntry } from '@/stores/sheetStore';
 import { SHEET_ANIMATION_MS } from '@/theme/layout';
+
+import { TOUCH_BLOCKING_COLOR, TouchBlocker } from './TouchBlocker';
 
 interface SheetLayerProps {
   entry: SheetEntry;
@@ -23,10 +25,19 @@ export function SheetLayer({ entry, isTopmost }: SheetLayerProps): ReactElement 
   }, [sheetStore, id, isClosing]);
 
   return (
-    <View role="dialog" aria-hidden={!isTopmost} collapsable={false} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-hidden={!isTopmost}
+      collapsable={false}
+      onStartShouldSetResponderCapture={() => selectTopEntry(sheetStore.getState())?.id !== id}
+      style={styles.layer}
+    >
       <SheetIdContext value={id}>{element}</SheetIdContext>
-      {/* Absorbs the second tap of a double tap, which would submit the closing sheet again. */}
-      {isClosing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <TouchBlocker key={isClosing ? 'closing' : 'opening'} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, backgroundColor: TOUCH_BLOCKING_COLOR },
+});
