@@ -2,6 +2,19 @@ import { Directory, File, FileMode } from 'expo-file-system';
 
 import type { FileStore } from '../fileStore';
 
+/**
+ * On a full disk, File.write of bytes truncates silently on Android, and with `append` it raises an
+ * uncatchable exception on iOS. A handle throws on both.
+ */
+function appendFileBytes(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 export function createDeviceFileStore(rootDirectory: Directory): FileStore {
   // File.move changes the instance's URI, so an instance is never reused.
   const createFile = (path: string): File => new File(rootDirectory, path);
@@ -15,18 +28,15 @@ export function createDeviceFileStore(rootDirectory: Directory): FileStore {
     async writeFile(path, contents) {
       const file = createFile(path);
       file.parentDirectory.create({ intermediates: true, idempotent: true });
-      file.write(contents);
-    },
-
-    // On iOS File.write with `append` raises an uncatchable exception when the disk is full.
-    async appendBytes(path, bytes) {
-      const handle = createFile(path).open(FileMode.Append);
-      try {
-        handle.writeBytes(bytes);
-      } finally {
-        handle.close();
+      if (typeof contents === 'string') {
+        file.write(contents);
+      } else {
+        file.create({ overwrite: true });
+        appendFileBytes(file, contents);
       }
     },
+
+    appendBytes: async (path, bytes) => appendFileBytes(createFile(path), bytes),
 
     moveFile: (sourcePath, destinationPath) =>
       createFile(sourcePath).move(createFile(destinationPath), { overwrite: true }),
