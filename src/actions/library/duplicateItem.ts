@@ -1,15 +1,13 @@
-import { createProject } from '@/actions/project/projects';
 import type { Runtime } from '@/actions/runtime';
-import { addChart, loadChart } from '@/actions/storage/charts';
+import { createChartSummary, loadChart } from '@/actions/storage/charts';
+import { runChartTransaction } from '@/actions/storage/chartTransaction';
 import { mapWithProgress } from '@/actions/storage/longTask';
-import type { Chart } from '@/domain/chart/chart';
-import { getParentId, type LibraryItem } from '@/domain/library/library';
+import { getParentId, upsertItems, type LibraryItem } from '@/domain/library/library';
 import { getAvailableName, getSiblingNames } from '@/domain/library/names';
-import { assertPlacement, placeAtIndex } from '@/domain/library/placement';
-import { getChildren } from '@/domain/library/tree';
+import { assertPlacement, placeAtIndex, placeItem } from '@/domain/library/placement';
+import { getChildren, getDescendants } from '@/domain/library/tree';
+import { repairLibrary } from '@/domain/recovery/repairLibrary';
 import { reportError } from '@/services/reportError';
-
-import { createFolder } from './createItems';
 
 export interface DuplicationResult {
   /** Undefined if the item no longer exists, or is a chart that failed to load. */
@@ -18,39 +16,50 @@ export interface DuplicationResult {
   skippedChartCount: number;
 }
 
-function placeAfterOriginal(runtime: Runtime, copy: LibraryItem, originalId: string): void {
-  const { library } = runtime.libraryStore.getState();
-  const siblings = getChildren(library, getParentId(copy));
-  const insertionIndex = siblings.findIndex(({ id }) => id === originalId) + 1;
-  runtime.libraryStore.setState({ library: placeAtIndex(library, siblings, copy.id, insertionIndex) });
-}
-
-async function tryLoadChart(runtime: Runtime, chartId: string): Promise<Chart | undefined> {
-  try {
-    return await loadChart(runtime, chartId);
-  } catch (error) {
-    reportError(runtime.services, error);
-    return undefined;
-  }
-}
-
-/** Copies one item, without a folder's contents. Resolves to undefined if its chart fails to load. */
+/** Copies one item and stages its chart file. Resolves to undefined if its chart fails to load. */
 async function copyItem(
   runtime: Runtime,
   item: LibraryItem,
-  folderId: string | null,
-  getName: () => string,
+  getCopyId: (itemId: string) => string,
 ): Promise<LibraryItem | undefined> {
-  if (item.kind === 'folder') return createFolder(runtime, { name: getName(), parentId: folderId });
+  const id = getCopyId(item.id);
+  const parentId = getParentId(item);
+  const folderId = parentId === null ? null : getCopyId(parentId);
+  const { name, sortIndex } = item;
+  if (item.kind !== 'chart') {
+    const createdAt = new Date().toISOString();
+    return placeItem({ ...item, id, createdAt, updatedAt: createdAt }, folderId, sortIndex);
+  }
 
-  const chart = item.kind === 'chart' ? await tryLoadChart(runtime, item.id) : undefined;
+  const chart = await loadChart(runtime, item.id).catch((error: unknown) =>
+    reportError(runtime.services, error),
+  );
+  if (!chart) return undefined;
+  const summary = { ...createChartSummary(runtime, { name, chart }), id, folderId, sortIndex };
+  await runtime.libraryStorage.writeStagedChart(summary, chart);
+  return summary;
+}
 
-  // The user can delete items while a chart loads, so references are checked against the current library.
-  const { library } = runtime.libraryStore.getState();
-  assertPlacement(library, [item], folderId);
-  if (item.kind === 'chart') return chart && addChart(runtime, { name: getName(), folderId, chart });
-  const chartIds = item.chartIds.filter((chartId) => library.has(chartId));
-  return createProject(runtime, { name: getName(), folderId, chartIds });
+/** Adds `copies`, and puts the first right after `original` under a free name. Returns that first copy. */
+function addCopies(
+  { libraryStore }: Runtime,
+  original: LibraryItem,
+  copies: readonly LibraryItem[],
+): LibraryItem | undefined {
+  const { library } = libraryStore.getState();
+  const folderId = getParentId(original);
+  // The user can delete the folder, or a chart of a copied project, while the charts are copied.
+  const nextLibrary = repairLibrary(upsertItems(library, copies));
+  assertPlacement(nextLibrary, copies.slice(0, 1), folderId);
+  const copy = copies.length > 0 ? nextLibrary.get(copies[0].id) : undefined;
+  if (!copy) return undefined;
+
+  const name = getAvailableName(copy.name, getSiblingNames(library, folderId, copy.kind));
+  const namedCopy = { ...copy, name };
+  const siblings = [...getChildren(library, folderId), namedCopy];
+  const insertionIndex = siblings.findIndex(({ id }) => id === original.id) + 1;
+  libraryStore.setState({ library: placeAtIndex(nextLibrary, siblings, copy.id, insertionIndex) });
+  return namedCopy;
 }
 
 /**
@@ -58,27 +67,18 @@ async function copyItem(
  * unlocked, and a project's copy shares the charts and has no track states.
  */
 export async function duplicateItem(runtime: Runtime, itemId: string): Promise<DuplicationResult> {
-  const { library: sourceLibrary } = runtime.libraryStore.getState();
-  const original = sourceLibrary.get(itemId);
+  const { library } = runtime.libraryStore.getState();
+  const original = library.get(itemId);
   if (!original) return { copy: undefined, skippedChartCount: 0 };
 
-  const folderId = getParentId(original);
-  const copy = await copyItem(runtime, original, folderId, () => {
-    const { library } = runtime.libraryStore.getState();
-    return getAvailableName(original.name, getSiblingNames(library, folderId, original.kind));
-  });
-  if (!copy) return { copy, skippedChartCount: 1 };
-  placeAfterOriginal(runtime, copy, original.id);
+  const items = [original, ...getDescendants(library, itemId)];
+  const copyIds = new Map(items.map(({ id }) => [id, runtime.services.generateId()]));
+  const getCopyId = (id: string): string => copyIds.get(id) ?? id;
+  const chartCopyIds = items.filter(({ kind }) => kind === 'chart').map(({ id }) => getCopyId(id));
 
-  let skippedChartCount = 0;
-  const copyContents = async (sourceId: string, targetId: string): Promise<void> => {
-    // A new item goes first in its folder, so copying in reverse keeps the manual order.
-    await mapWithProgress([...getChildren(sourceLibrary, sourceId)].reverse(), {}, async (child) => {
-      const childCopy = await copyItem(runtime, child, targetId, () => child.name);
-      if (childCopy) await copyContents(child.id, childCopy.id);
-      else skippedChartCount += 1;
-    });
-  };
-  await copyContents(original.id, copy.id);
-  return { copy, skippedChartCount };
+  return runChartTransaction(runtime, chartCopyIds, async () => {
+    const results = await mapWithProgress(items, {}, (item) => copyItem(runtime, item, getCopyId));
+    const copies = results.filter((copy) => copy !== undefined);
+    return { copy: addCopies(runtime, original, copies), skippedChartCount: items.length - copies.length };
+  });
 }

@@ -73,7 +73,16 @@ export function useItemActions(item: LibraryItem): ItemAction[] {
   const isDamaged = useStore(runtime.libraryStore, ({ damagedChartIds }) => damagedChartIds.has(item.id));
 
   async function duplicateWithToast(): Promise<void> {
-    const { copy, skippedChartCount } = await duplicateItem(runtime, item.id);
+    // A folder's copy appears only when all of its charts are stored, which can take seconds.
+    const dismissProgress =
+      item.kind === 'folder'
+        ? showToast({
+            tone: 'accent',
+            title: t('library.duplicate.started', { name: item.name }),
+            message: t('library.duplicate.startedMessage'),
+          })
+        : undefined;
+    const { copy, skippedChartCount } = await duplicateItem(runtime, item.id).finally(dismissProgress);
     const hasSkippedCharts = skippedChartCount > 0;
     showToast({
       tone: copy && !hasSkippedCharts ? 'success' : 'warning',
