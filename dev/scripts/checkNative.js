@@ -121,6 +121,14 @@ describe('AndroidManifest.xml', () => {
   });
 });
 
+test('a right-to-left system language does not mirror the layout', () => {
+  const androidSetting = android.strings.resources.string.find(
+    ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
+  );
+  assert.equal(androidSetting._, 'false');
+  assert.equal(ios.infoPlist.ExpoLocalization_supportsRTL, false);
+});
+
 describe('Crashlytics', () => {
   test('is enabled in the app config when the Firebase files exist', () => {
     assert.equal(introspectConfig(createFirebaseEnvironment({ hasFiles: true })).extra.hasCrashlytics, true);
