@@ -5,7 +5,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { getLabelScale } from '@/domain/canvas/canvasLayout';
-import { getPaintedRegions, predictScene } from '@/domain/canvas/touch/pendingCommands';
+import { getUncommittedRegions, predictScene } from '@/domain/canvas/touch/pendingCommands';
 import { getViewport, type CanvasState } from '@/hooks/canvas/useCanvasState';
 import { useLabelFont } from '@/hooks/useLabelFont';
 import { usePicture } from '@/hooks/usePicture';
@@ -53,12 +53,15 @@ export const CanvasLayers = memo(function CanvasLayers({ state }: CanvasLayersPr
     };
   });
 
+  const uncommittedRegions = useDerivedValue(() =>
+    getUncommittedRegions(pendingCommands.get(), strokeRegions.get()),
+  );
+
   const cellLayer = useDerivedValue((): CellLayer | null => {
     const currentView = view.get();
     const currentImage = image.get();
     if (!currentView || !currentImage) return null;
-    const regions = [...getPaintedRegions(pendingCommands.get()), ...(strokeRegions.get() ?? [])];
-    return { view: currentView, image: currentImage, strokeRegions: regions };
+    return { view: currentView, image: currentImage, strokeRegions: uncommittedRegions.get() ?? [] };
   });
 
   const cellPicture = usePicture(cellLayer, drawCellLayer);

@@ -18,13 +18,13 @@ const HANDLE_RING_WIDTH = 2.5;
 const SHADOW_COLOR = 'rgba(0, 0, 0, 0.65)';
 const SHADOW_BLUR_SIGMA = 7;
 const SHADOW_OFFSET = 3;
+// Every frame shares it, because the native SkMaskFilter has no dispose().
+const SHADOW_FILTER = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_BLUR_SIGMA, true);
 
 function drawShadow(canvas: SkCanvas, rect: Rect): void {
   'worklet';
-  // Left to the garbage collector: the native SkMaskFilter has no dispose method, despite its type.
-  const blurFilter = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_BLUR_SIGMA, true);
   const paint = createFillPaint(SHADOW_COLOR);
-  paint.setMaskFilter(blurFilter);
+  paint.setMaskFilter(SHADOW_FILTER);
   canvas.drawRect({ ...rect, y: rect.y + SHADOW_OFFSET }, paint);
   paint.dispose();
 }

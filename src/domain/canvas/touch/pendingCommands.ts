@@ -13,7 +13,17 @@ export function predictScene(scene: CanvasScene, commands: readonly TouchCommand
   }, scene);
 }
 
-export function getPaintedRegions(commands: readonly TouchCommand[]): Selection[] {
+/**
+ * Returns the painted regions that the image does not show yet, or null. A lone stroke keeps its array
+ * when it becomes a command, so that its release causes no redraw before the new image arrives.
+ */
+export function getUncommittedRegions(
+  commands: readonly TouchCommand[],
+  activeStroke: readonly Selection[] | null,
+): readonly Selection[] | null {
   'worklet';
-  return commands.flatMap((command) => (command.type === 'paint' ? command.regions : []));
+  const strokes = commands.filter((command) => command.type === 'paint').map(({ regions }) => regions);
+  if (activeStroke) strokes.push(activeStroke);
+  if (strokes.length === 0) return null;
+  return strokes.length === 1 ? strokes[0] : strokes.flat();
 }
