@@ -1,6 +1,8 @@
 import { useRef, type RefObject } from 'react';
 import { TextInput, type LayoutChangeEvent, type ScrollView, type View } from 'react-native';
 
+import { clampNumber } from '@/domain/clampNumber';
+
 /** Leaves room for the error message under the field. */
 const INPUT_BOTTOM_MARGIN = 32;
 
@@ -22,9 +24,8 @@ export function useScrollToFocusedInput(): FocusedInputScroll {
     if (!focusedInput || !contentRef.current) return;
     focusedInput.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const overflowHeight = top + height + INPUT_BOTTOM_MARGIN - viewportHeight;
-      if (overflowHeight <= 0) return;
       // A sheet's height animates, so an animated scroll would end at an offset for an earlier height.
-      scrollViewRef.current?.scrollTo({ y: Math.min(top, overflowHeight), animated: false });
+      scrollViewRef.current?.scrollTo({ y: clampNumber(overflowHeight, 0, top), animated: false });
     });
   }
 
