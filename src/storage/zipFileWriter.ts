@@ -55,9 +55,8 @@ export class ZipFileWriter {
     this.bufferedChunks = [];
     this.bufferedByteLength = 0;
 
-    // On Android a binary writeFile can be truncated by a full disk without an error; appendBytes rejects.
-    if (this.writtenByteLength === 0) await this.fileStore.writeFile(this.path, '');
-    await this.fileStore.appendBytes(this.path, bytes);
+    if (this.writtenByteLength === 0) await this.fileStore.writeFile(this.path, bytes);
+    else await this.fileStore.appendBytes(this.path, bytes);
     this.writtenByteLength += bytes.length;
   }
 }

@@ -2,6 +2,7 @@ import { commitEdit } from '@/actions/editor/commitEdit';
 import { openChart } from '@/actions/editor/editorSession';
 import { createFolder } from '@/actions/library/createItems';
 import { deleteItems } from '@/actions/library/deleteItems';
+import { duplicateItem } from '@/actions/library/duplicateItem';
 import { moveItems } from '@/actions/library/moveItems';
 import { createProject, removeProjectChart } from '@/actions/project/projects';
 import { goToRow } from '@/actions/tracker/positionChanges';
@@ -58,10 +59,11 @@ const EDIT_OPERATIONS: Record<string, Operation> = {
     removeProjectChart(runtime, { projectId, chartId }),
 };
 
-const IMPORT_OPERATIONS: Record<string, Operation> = {
+const TRANSACTION_OPERATIONS: Record<string, Operation> = {
   import: ({ runtime, folderId }) =>
     importFiles(runtime, [createChartFile('One'), createChartFile('Two')], folderId),
   restore: ({ runtime, backupFile }) => importFiles(runtime, [backupFile]),
+  'folder duplication': ({ runtime, folderId }) => duplicateItem(runtime, folderId),
 };
 
 async function recordOperation(runOperation: Operation) {
@@ -82,7 +84,7 @@ function listUnindexedChartPaths(runtime: TestRuntime): string[] {
   });
 }
 
-describe.each(Object.entries({ ...EDIT_OPERATIONS, ...IMPORT_OPERATIONS }))(
+describe.each(Object.entries({ ...EDIT_OPERATIONS, ...TRANSACTION_OPERATIONS }))(
   '%s, interrupted at every file operation',
   (_, runOperation) => {
     test('the next launch has exactly the old library or the new one', async () => {
@@ -136,7 +138,7 @@ test.each(Object.entries(EDIT_OPERATIONS))(
   },
 );
 
-test.each(Object.entries(IMPORT_OPERATIONS))(
+test.each(Object.entries(TRANSACTION_OPERATIONS))(
   '%s, failing at every file operation, adds everything or rejects and adds nothing',
   async (_, runOperation) => {
     const { oldLibrary, newLibrary, fileStates } = await recordOperation(runOperation);

@@ -1,5 +1,5 @@
 import { createFolder } from '@/actions/library/createItems';
-import { createProject } from '@/actions/project/projects';
+import { addProjectCharts, createProject } from '@/actions/project/projects';
 import { goToRow } from '@/actions/tracker/positionChanges';
 import { getChartPath, INDEX_PATH, TRACKING_PATH } from '@/storage/storagePaths';
 import { MemoryFileStore } from '@dev/memory/memoryFileStore';
@@ -134,6 +134,21 @@ describe('with a corrupt index and a valid .bak copy', () => {
       { currentRow: 1 },
       { currentRow: 2 },
     ]);
+  });
+
+  test('a chart added to a project since that copy keeps its position', async () => {
+    const { runtime, files, projectId } = await storeLibrary();
+    const chartId = addChartFromRows(runtime, 'Hearts', ['A', 'B', 'C']);
+    addProjectCharts(runtime, projectId, [chartId]);
+    goToRow(runtime, { projectId, chartId }, 3);
+    await flushSaves(runtime);
+
+    const { trackerStore } = await launchWithFiles(files.set(INDEX_PATH, TRUNCATED_JSON));
+
+    expect([...trackerStore.getState().trackStates.values()].at(-1)).toMatchObject({
+      chartId,
+      currentRow: 2,
+    });
   });
 
   test('the charts of a completed import are not deleted', async () => {
