@@ -92,6 +92,7 @@ export function getRunScrollColumn(
   rowIndex: number,
   run: ColorRun,
 ): number {
+  'worklet';
   const leftAlignedColumn = run.startIndex + getRowOffset(grid, rowIndex);
   const rightAlignedColumn = leftAlignedColumn + run.length - layout.rowRect.width / layout.cellSize;
   return clampNumber(
