@@ -4,9 +4,14 @@ import { File, FileMode, Paths } from 'expo-file-system';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { assertChartFileSize } from '@/domain/formats/limits';
+
 import type { ExternalFile, FilePicker, IncomingFileSource } from '../services';
 
 const FILE_URI_PATTERN = /^(file|content):/;
+// iOS copies an opened file to Documents/Inbox or tmp/<bundle id>-Inbox. Any other file is the user's own.
+const INBOX_URI_PATTERN = /\/(Documents\/|tmp\/[^/]+-)Inbox\/[^/]+$/;
+const NON_ZIP_MIME_TYPE_PATTERN = /^(audio|image|text|video)\/|^application\/(json|pdf|x-bandchart)$/;
 
 function readFileRange(file: File, byteOffset: number, byteCount: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
@@ -18,7 +23,7 @@ function readFileRange(file: File, byteOffset: number, byteCount: number): Uint8
   }
 }
 
-/** iOS passes the app a private copy of a picked or opened file, which the app must delete. */
+/** Opens a copy that the system made for the app, which the app must delete. */
 function openPrivateCopy(file: File, name: string): ExternalFile {
   return {
     name,
@@ -29,8 +34,8 @@ function openPrivateCopy(file: File, name: string): ExternalFile {
 }
 
 /**
- * Android passes the user's own file, and a content provider has no random access. It is copied on the
- * first read, so a file that is refused for its size is never copied.
+ * Opens the user's own file. A content provider has no random access, so the file is copied, but only on
+ * the first read: a file that is refused for its size is never copied.
  */
 function openOriginalFile(file: File, name: string): ExternalFile {
   const cachedFile = new File(Paths.cache, `import-${randomUUID()}`);
@@ -39,17 +44,20 @@ function openOriginalFile(file: File, name: string): ExternalFile {
     name,
     byteLength: file.size,
     async readBytes(byteOffset, byteCount) {
+      // Only a zip can exceed the chart file limit, and reading its signature would copy the whole file.
+      if (!copyOperation && NON_ZIP_MIME_TYPE_PATTERN.test(file.type)) assertChartFileSize(file.size);
       await (copyOperation ??= file.copy(cachedFile));
       return readFileRange(cachedFile, byteOffset, byteCount);
     },
     async dispose() {
+      await Promise.allSettled([copyOperation]);
       if (cachedFile.exists) cachedFile.delete();
     },
   };
 }
 
 const receivesPrivateCopies = Platform.OS === 'ios';
-const openExternalFile = receivesPrivateCopies ? openPrivateCopy : openOriginalFile;
+const openPickedFile = receivesPrivateCopies ? openPrivateCopy : openOriginalFile;
 
 export const deviceFilePicker: FilePicker = {
   async pickFiles() {
@@ -59,7 +67,7 @@ export const deviceFilePicker: FilePicker = {
       multiple: true,
       copyToCacheDirectory: receivesPrivateCopies,
     });
-    return (assets ?? []).map(({ uri, name }) => openExternalFile(new File(uri), name));
+    return (assets ?? []).map(({ uri, name }) => openPickedFile(new File(uri), name));
   },
 };
 
@@ -79,6 +87,7 @@ export const deviceIncomingFileSource: IncomingFileSource = {
 
   async openFile(uri) {
     const file = new File(uri);
-    return openExternalFile(file, file.name);
+    const isPrivateCopy = receivesPrivateCopies && INBOX_URI_PATTERN.test(uri);
+    return isPrivateCopy ? openPrivateCopy(file, file.name) : openOriginalFile(file, file.name);
   },
 };
