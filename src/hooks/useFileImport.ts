@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useRuntime } from '@/contexts/RuntimeContext';
 
 import { useOpenImport } from './useOpenImport';
@@ -6,5 +8,15 @@ import { useOpenImport } from './useOpenImport';
 export function useFileImport(): () => void {
   const { services } = useRuntime();
   const openImport = useOpenImport();
-  return () => void openImport(services.filePicker.pickFiles());
+  const isPickingRef = useRef(false);
+
+  async function importFiles(): Promise<void> {
+    // The picker rejects a concurrent call, so a double tap would report a file that cannot be opened.
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    await openImport(services.filePicker.pickFiles());
+    isPickingRef.current = false;
+  }
+
+  return () => void importFiles();
 }

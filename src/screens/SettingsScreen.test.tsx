@@ -68,6 +68,16 @@ test('the valid prefix of an invalid default size is not kept', async () => {
   expect(screen.getByLabelText('Columns')).toHaveDisplayValue('20');
 });
 
+test('a double tap on Restore a backup opens one file picker', async () => {
+  const services = await openSettings();
+  const pickFiles = jest.spyOn(services.filePicker, 'pickFiles').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Restore a backup');
+  await pressButton('Restore a backup');
+
+  expect(pickFiles).toHaveBeenCalledTimes(1);
+});
+
 test('a failed settings write shows a message', async () => {
   const services = await openSettings();
   jest.spyOn(services.settingsStorage, 'setItem').mockRejectedValue(new Error('no space left'));

@@ -4,12 +4,14 @@ import { fromUint8Array } from 'js-base64';
 import type { Runtime } from '@/actions/runtime';
 import { loadChart } from '@/actions/storage/charts';
 import { flushSaves } from '@/actions/storage/flushSaves';
+import type { Chart } from '@/domain/chart/chart';
 import { CHART_FILE_EXTENSION, serializeChartFile } from '@/domain/formats/chartFile';
 import type { NamedChart } from '@/domain/formats/chartJson';
-import { findChartSummary } from '@/domain/library/library';
+import { getChartSummary } from '@/domain/library/librarySnapshot';
 import { i18n } from '@/i18n';
 import { renderChartImage } from '@/rendering/export/renderChartImage';
 import { renderThumbnailPng } from '@/rendering/thumbnails/renderThumbnail';
+import { reportError } from '@/services/reportError';
 
 import { createExportPath, type ExportFile } from './exportFiles';
 
@@ -21,14 +23,23 @@ const PNG_FILE_TYPE = { mimeType: 'image/png', uti: 'public.png' };
 
 /** Saves pending changes first, because the system can terminate the app while a share target is open. */
 export async function loadChartForExport(runtime: Runtime, chartId: string): Promise<NamedChart> {
-  const summary = findChartSummary(runtime.libraryStore.getState().library, chartId);
-  if (!summary) throw new RangeError(`chartId "${chartId}" is not in the library`);
+  const { name } = getChartSummary(runtime.libraryStore.getState().library, chartId);
   await flushSaves(runtime);
-  return { name: summary.name, chart: await loadChart(runtime, chartId) };
+  return { name, chart: await loadChart(runtime, chartId) };
+}
+
+/** Returns undefined if rendering fails, because a chart file is complete without its thumbnail. */
+function renderThumbnailBase64({ services }: Runtime, chart: Chart): string | undefined {
+  try {
+    return fromUint8Array(renderThumbnailPng(chart, EMBEDDED_THUMBNAIL_WIDTH));
+  } catch (error) {
+    reportError(services, error);
+    return undefined;
+  }
 }
 
 export async function exportChartFile(runtime: Runtime, { name, chart }: NamedChart): Promise<ExportFile> {
-  const thumbnailBase64 = fromUint8Array(renderThumbnailPng(chart, EMBEDDED_THUMBNAIL_WIDTH));
+  const thumbnailBase64 = renderThumbnailBase64(runtime, chart);
   const path = createExportPath(runtime, name, CHART_FILE_EXTENSION);
   await runtime.services.cacheFileStore.writeFile(path, serializeChartFile({ name, chart, thumbnailBase64 }));
   return { path, ...CHART_FILE_TYPE };

@@ -50,6 +50,18 @@ test('Export backup in multi-select shares only the selection', async () => {
   expect(Object.keys(unzipSync(bytes))).toEqual(['Hearts.bandchart', 'manifest.json']);
 });
 
+test('a double tap on Save or send opens one share sheet', async () => {
+  await storeCharts(['Fern']);
+  await openBackupSheet();
+  await pressButton('Create backup');
+  const shareFile = jest.spyOn(services.shareService, 'shareFile').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Save or send');
+  await pressButton('Save or send');
+
+  expect(shareFile).toHaveBeenCalledTimes(1);
+});
+
 test('a damaged chart is named before the backup is shared', async () => {
   const [chartId] = await storeCharts(['Fern', 'Hearts']);
   services.documentFileStore.files.set(getChartPath(chartId), '{');

@@ -8,10 +8,8 @@ import { FailureBanner } from '@/components/storage/FailureBanner';
 import { TaskProgress } from '@/components/storage/TaskProgress';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ControlRow } from '@/components/ui/ControlRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useCloseSheet } from '@/contexts/SheetContext';
 import { useLongTask } from '@/hooks/useLongTask';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -23,7 +21,6 @@ import { ItemCounts } from './ItemCounts';
 export function BackupSheet({ itemIds }: { itemIds?: readonly string[] }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const closeSheet = useCloseSheet();
   const shareFile = useFileSharing();
   const windowLayout = useWindowLayout();
   const [contents] = useState(() => getBackupContents(runtime, itemIds));
@@ -44,12 +41,8 @@ export function BackupSheet({ itemIds }: { itemIds?: readonly string[] }): React
       return <TaskProgress label={t('backup.creating')} progress={state.progress} onCancel={abortTask} />;
     }
     if (state.status === 'done') {
-      return (
-        <ControlRow>
-          <Button label={t('common.close')} variant="secondary" onPress={closeSheet} />
-          <Button label={t('backup.share')} onPress={() => void shareFile(state.result)} />
-        </ControlRow>
-      );
+      // A Close button here would take the second tap of a double tap on Create backup.
+      return <Button label={t('backup.share')} onPress={() => void shareFile(state.result)} />;
     }
     return <Button label={t('backup.create')} onPress={() => void createBackup()} />;
   }

@@ -4,6 +4,7 @@ import { toUint8Array } from 'js-base64';
 
 import { addChart } from '@/actions/storage/charts';
 import { parseChartFile } from '@/domain/formats/chartFile';
+import * as thumbnailRendering from '@/rendering/thumbnails/renderThumbnail';
 import { createMemoryServices } from '@dev/memory/memoryServices';
 import { seedStorage } from '@dev/scenarios/seedStorage';
 import { tapCell } from '@dev/testing/canvasTouches';
@@ -57,6 +58,22 @@ test('Share file embeds a PNG thumbnail', async () => {
 
   const { thumbnail } = JSON.parse(strFromU8(getSharedBytes(services)));
   expect(decodePng(toUint8Array(thumbnail))).toMatchObject({ width: 180, height: 240 });
+});
+
+test('Share file omits a thumbnail that fails to render', async () => {
+  const services = await openEditor();
+  const renderThumbnailPng = jest.spyOn(thumbnailRendering, 'renderThumbnailPng').mockImplementation(() => {
+    throw new Error('no GPU surface');
+  });
+
+  await chooseShareOption('Share file');
+  renderThumbnailPng.mockRestore();
+
+  expect(Object.keys(JSON.parse(strFromU8(getSharedBytes(services))))).toEqual([
+    'format',
+    'version',
+    'chart',
+  ]);
 });
 
 test.each(['Hearts [v2] / 50%', '../x'])(

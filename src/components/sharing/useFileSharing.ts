@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dimensions } from 'react-native';
 
@@ -32,10 +32,16 @@ async function openShareSheet(services: Services, { path, mimeType, uti }: Expor
 export function useFileSharing(): (file: ExportFile) => Promise<void> {
   const { t } = useTranslation();
   const { services } = useRuntime();
+  const isSharingRef = useRef(false);
 
   return useCallback(
     async (file) => {
-      if (await openShareSheet(services, file)) return;
+      // Android rejects a concurrent call, so a double tap would report that there is no share target.
+      if (isSharingRef.current) return;
+      isSharingRef.current = true;
+      const hasOpened = await openShareSheet(services, file);
+      isSharingRef.current = false;
+      if (hasOpened) return;
       showToast({
         title: t('sharing.noTarget.title'),
         message: t('sharing.noTarget.message'),

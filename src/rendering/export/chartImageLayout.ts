@@ -1,15 +1,15 @@
 import { getChartRect, type ChartGrid, type Viewport } from '@/domain/canvas/chartGrid';
 import type { Point, Size } from '@/domain/canvas/geometry';
 
-export const MAX_CELL_SIZE = 32;
-export const MAX_PIXEL_COUNT = 16_000_000;
+const MAX_CELL_SIZE = 32;
+const MAX_PIXEL_COUNT = 16_000_000;
 export const IMAGE_MARGIN = 64;
 export const KEY_ENTRY_WIDTH = 216;
 
 const MIN_CONTENT_WIDTH = 2 * KEY_ENTRY_WIDTH;
 const SECTION_GAP = 56;
 
-export interface ChartImageContents {
+interface ChartImageContents {
   grid: ChartGrid;
   keyEntryCount: number;
   keyRowHeight: number;
@@ -18,7 +18,7 @@ export interface ChartImageContents {
 }
 
 /** All values are in pixels. */
-export interface ChartImageLayout {
+interface ChartImageLayout {
   size: Size;
   contentWidth: number;
   viewport: Viewport;

@@ -45,10 +45,12 @@ function drawKeyEntry(canvas: SkCanvas, hex: string, paragraph: SkParagraph, { x
 function renderPng({ width, height }: Size, drawContents: (canvas: SkCanvas) => void): Uint8Array {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Skia.Surface.Make failed for ${width}×${height} pixels`);
-  drawContents(surface.getCanvas());
-  const pngBytes = encodeSurface(surface, { width, height });
-  surface.dispose();
-  return pngBytes;
+  try {
+    drawContents(surface.getCanvas());
+    return encodeSurface(surface, { width, height });
+  } finally {
+    surface.dispose();
+  }
 }
 
 /** Returns a PNG of the whole chart on white, with its title, line numbers, guidelines and color key. */
