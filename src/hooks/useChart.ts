@@ -7,7 +7,7 @@ import type { Chart } from '@/domain/chart/chart';
 import { findChartSummary } from '@/domain/library/library';
 import { reportError } from '@/services/reportError';
 
-export type ChartLoadState = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; chart: Chart };
+type ChartLoadState = { status: 'loading' } | { status: 'failed' } | { status: 'ready'; chart: Chart };
 
 const LOADING_STATE: ChartLoadState = { status: 'loading' };
 const FAILED_STATE: ChartLoadState = { status: 'failed' };

@@ -5,7 +5,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { FormatError, type FormatProblem } from '@/domain/formats/formatError';
 import { reportError } from '@/services/reportError';
 
-export type LongTaskState<Result> =
+type LongTaskState<Result> =
   | { status: 'idle' }
   | { status: 'running'; progress?: Progress }
   | { status: 'done'; result: Result }

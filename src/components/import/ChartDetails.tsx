@@ -15,6 +15,7 @@ import { RADIUS, SPACING } from '@/theme/layout';
 
 const STACKED_PREVIEW_HEIGHT_RATIO = 0.27;
 const INLINE_PREVIEW_WIDTH = 150;
+const MAX_LARGE_NAME_LENGTH = 24;
 
 /** The preview, name, size and colors of a single imported chart. */
 export function ChartDetails({ name, chart }: NamedChart): ReactElement {
@@ -41,7 +42,7 @@ export function ChartDetails({ name, chart }: NamedChart): ReactElement {
       <View style={isStacked ? styles.stackedText : styles.inlineText}>
         <AppText
           role="heading"
-          variant={isStacked ? 'subtitle' : 'heading'}
+          variant={isStacked && name.length <= MAX_LARGE_NAME_LENGTH ? 'subtitle' : 'heading'}
           style={isStacked && styles.centeredText}
         >
           {name}

@@ -14,7 +14,7 @@ interface ImportLayoutProps extends PropsWithChildren {
   /** Shown above `footer`. With large text it scrolls with the content instead. */
   fields?: ReactNode;
   /** Stays visible under the content, or beside it on a phone in landscape. */
-  footer: ReactNode;
+  footer?: ReactNode;
 }
 
 export function ImportLayout({ subtitle, fields, footer, children }: ImportLayoutProps): ReactElement {
@@ -29,15 +29,17 @@ export function ImportLayout({ subtitle, fields, footer, children }: ImportLayou
       <View style={isLandscape ? styles.row : styles.column}>
         <ScrollView
           style={styles.body}
-          contentContainerStyle={[styles.content, isLandscape && bottomInsetStyle]}
+          contentContainerStyle={[styles.content, (isLandscape || footer === undefined) && bottomInsetStyle]}
         >
           {hasLargeText && fields}
           {children}
         </ScrollView>
-        <View style={[styles.footer, isLandscape && styles.sideFooter, bottomInsetStyle]}>
-          {!hasLargeText && fields}
-          {footer}
-        </View>
+        {footer !== undefined && (
+          <View style={[styles.footer, isLandscape && styles.sideFooter, bottomInsetStyle]}>
+            {!hasLargeText && fields}
+            {footer}
+          </View>
+        )}
       </View>
     </Screen>
   );

@@ -15,11 +15,11 @@ import { RejectedFileList } from './RejectedFileList';
 export function ImportRefusal({ files }: { files: readonly RejectedFile[] }): ReactElement {
   const { t } = useTranslation();
   const importFiles = useFileImport();
-  const footer = <Button label={t('storage.import.chooseAnother')} onPress={importFiles} />;
+  const pickButton = <Button label={t('storage.import.chooseAnother')} onPress={importFiles} />;
 
   if (files.length > 1) {
     return (
-      <ImportLayout footer={footer}>
+      <ImportLayout footer={pickButton}>
         <RejectedFileList files={files} />
       </ImportLayout>
     );
@@ -27,13 +27,15 @@ export function ImportRefusal({ files }: { files: readonly RejectedFile[] }): Re
 
   const [{ fileName, problem }] = files;
   return (
-    <ImportLayout subtitle={fileName} footer={footer}>
+    <ImportLayout subtitle={fileName}>
       <EmptyState
         icon={FileX}
         tone="danger"
         title={getProblemTitle(t, problem)}
         message={describeProblem(t, problem)}
-      />
+      >
+        {pickButton}
+      </EmptyState>
     </ImportLayout>
   );
 }

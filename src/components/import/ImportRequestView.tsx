@@ -54,10 +54,10 @@ export function ImportRequestView({
   return (
     <ImportLayout
       subtitle={sourceName}
+      fields={<Skeleton style={styles.destinationSkeleton} />}
       footer={<TaskProgress label={t('storage.import.reading')} progress={progress} onCancel={onCancel} />}
     >
       <Skeleton style={styles.previewSkeleton} />
-      <Skeleton style={styles.destinationSkeleton} />
     </ImportLayout>
   );
 }

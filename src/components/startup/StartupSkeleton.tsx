@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/theme/layout';
 
+const MIN_CARD_COUNT = 3;
+const MIN_CARD_WIDTH = 160;
+
 /** The outline of the library, shown while its index loads. */
 export function StartupSkeleton(): ReactElement {
   const { t } = useTranslation();
+  const cardCount = Math.max(MIN_CARD_COUNT, Math.floor(useWindowDimensions().width / MIN_CARD_WIDTH));
 
   return (
     <Screen>
@@ -16,7 +20,7 @@ export function StartupSkeleton(): ReactElement {
         <Skeleton style={styles.title} />
         <Skeleton style={styles.searchField} />
         <View style={styles.row}>
-          {[0, 1, 2].map((cardIndex) => (
+          {Array.from({ length: cardCount }, (_, cardIndex) => (
             <View key={cardIndex} style={styles.card}>
               <Skeleton style={styles.cover} />
               <Skeleton style={styles.name} />
@@ -33,7 +37,7 @@ const styles = StyleSheet.create({
   title: { width: 120, height: 32, borderRadius: RADIUS.small },
   searchField: { height: 48 },
   row: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.xxxl },
-  card: { flex: 1, maxWidth: 160, gap: SPACING.sm },
+  card: { flex: 1, gap: SPACING.sm },
   cover: { aspectRatio: 3 / 4 },
   name: { width: '70%', height: 14, borderRadius: RADIUS.small },
 });

@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Banner, type BannerAction } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface FailureBannerProps {
   title: string;
@@ -13,9 +14,7 @@ interface FailureBannerProps {
 
 /** An error banner that screen readers announce when it appears. */
 export function FailureBanner({ title, message, action, style }: FailureBannerProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View role="alert" style={style}>

@@ -94,7 +94,7 @@ test.each<[object, FormatProblem]>([
   [{ palette: [] }, { type: 'invalidPaletteSize', colorCount: 0 }],
   [{ palette: [{ index: 1, hex: '#FFFFFF' }] }, { type: 'invalidPaletteIndices' }],
   [{ palette: [{ index: 0, hex: '#12GG34' }] }, { type: 'invalidHex', hex: '#12GG34' }],
-  [{ columnPalettes: { '-1': [1] } }, { type: 'overrideOutsideChart', columnKey: '-1', width: 2 }],
+  [{ columnPalettes: { '-1': [1] } }, { type: 'overrideOutsideChart', width: 2 }],
   [{ columnPalettes: { 1: [2] } }, { type: 'overrideOutsidePalette', columnNumber: 2 }],
 ])('%j is refused as %j', (overrides, expectedProblem) => {
   expect(() => parseChartFile(createFileText(overrides))).toThrow(new FormatError(expectedProblem));

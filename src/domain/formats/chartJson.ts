@@ -69,11 +69,7 @@ function decodeColumnPalettes({ columnPalettes = {}, width, palette }: ChartJson
   for (const [columnKey, overrides] of Object.entries(columnPalettes)) {
     const columnIndex = Number(columnKey);
     if (!COLUMN_KEY_PATTERN.test(columnKey) || columnIndex >= width) {
-      throw new FormatError({
-        type: 'overrideOutsideChart',
-        columnKey: truncateQuotedValue(columnKey),
-        width,
-      });
+      throw new FormatError({ type: 'overrideOutsideChart', width });
     }
     if (overrides?.some((paletteIndex) => paletteIndex !== null && paletteIndex >= palette.length)) {
       throw new FormatError({ type: 'overrideOutsidePalette', columnNumber: columnIndex + 1 });

@@ -15,7 +15,7 @@ export type FormatProblem =
   | { type: 'invalidPaletteSize'; colorCount: number }
   | { type: 'invalidPaletteIndices' }
   | { type: 'invalidHex'; hex: string }
-  | { type: 'overrideOutsideChart'; columnKey: string; width: number }
+  | { type: 'overrideOutsideChart'; width: number }
   | { type: 'overrideOutsidePalette'; columnNumber: number }
   | { type: 'fileTooLarge' }
   | { type: 'chartFileTooLarge' }

@@ -16,7 +16,7 @@ const indexFileSchema = z.object({
 
 const trackingFileSchema = z.object({ trackStates: z.array(trackStateSchema) });
 
-export interface LibraryIndex {
+interface LibraryIndex {
   readonly items: readonly LibraryItem[];
   /** Charts whose files a launch deletes instead of adopting. */
   readonly pendingDeletionIds: readonly string[];

@@ -9,7 +9,7 @@ import { chartSummarySchema } from './librarySchemas';
 import { parseVersionedJson } from './versionedJson';
 
 /** The part of a summary that its chart file repeats, so that a lost index can be rebuilt. */
-export type ChartMetadata = Pick<ChartSummary, 'name' | 'revision' | 'locked' | 'createdAt' | 'updatedAt'>;
+type ChartMetadata = Pick<ChartSummary, 'name' | 'revision' | 'locked' | 'createdAt' | 'updatedAt'>;
 
 export interface StoredChart {
   readonly chart: Chart;
