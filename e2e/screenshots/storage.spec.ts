@@ -71,6 +71,31 @@ test('backup and restore', async ({ page }) => {
   await captureState(page, 'import-backup', 'Import backup');
 });
 
+test('running backup', async ({ page }) => {
+  await openBackupSheet(page, 'large-library');
+  await captureState(page, 'backup-large', 'Create backup');
+  // A long task yields through a timeout of 0 ms, so dropping those suspends it after its first time slice.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    Object.assign(window, {
+      setTimeout: (handler: () => void, delay?: number) => (delay === 0 ? 0 : setTimeout(handler, delay)),
+    });
+  });
+  await tapButton(page, 'Create backup');
+  await captureState(page, 'backup-running', 'Packing charts');
+});
+
+test('failed backup', async ({ page }) => {
+  await openBackupSheet(page, 'examples');
+  await page.evaluate(() => {
+    TextEncoder.prototype.encode = () => {
+      throw new RangeError('array buffer allocation failed');
+    };
+  });
+  await tapButton(page, 'Create backup');
+  await captureState(page, 'backup-failed', 'No backup was made');
+});
+
 test('backup with a damaged chart', async ({ page }) => {
   await openBackupSheet(page, 'corrupt-files');
   await tapButton(page, 'Create backup');
