@@ -5,7 +5,7 @@ import { getThumbnailKey, type ThumbnailFile, type ThumbnailTarget } from '@/dom
 import { generateThumbnail, isRenderingPaused } from './generateThumbnail';
 import { loadThumbnailEntries, removeStaleThumbnails } from './thumbnailFiles';
 
-export interface ThumbnailQueue {
+interface ThumbnailQueue {
   /** Replaces the pending update, if there is one. */
   scheduleUpdate(delayMs: number): void;
   /** This chart's tile goes first, and is generated even if no image displays it. */

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/contexts/ThemeContext';
 import { SPACING } from '@/theme/layout';
 
-export interface DraftEnd {
+interface DraftEnd {
   endNumber: number;
   hex: string;
   textHex: string;

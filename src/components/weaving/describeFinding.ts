@@ -5,7 +5,7 @@ import { getRowNumber } from '@/domain/chart/rowNumbers';
 import type { Selection } from '@/domain/chart/selection';
 import type { Finding } from '@/domain/weaving/weavingCheck';
 
-export interface FindingText {
+interface FindingText {
   title: string;
   detail: string;
 }

@@ -11,7 +11,7 @@ export interface ChartTile {
   readonly columnRange: NumberRange;
 }
 
-export interface ChartLayout {
+interface ChartLayout {
   readonly cellSize: number;
   /** The horizontal space of one tile, including the row numbers on both sides. */
   readonly tileWidth: number;

@@ -6,7 +6,7 @@ import { createPath, formatRectCommands, INK_COLORS, type Shape } from './shapes
 import { getColorSymbols, scaleSymbolCommands, type ColorSymbol } from './symbols';
 
 /** `cellCount` adjacent square cells of one color, from the top left corner at `x`, `y`. */
-export interface CellSpan extends Point {
+interface CellSpan extends Point {
   readonly paletteIndex: number;
   readonly cellCount: number;
 }

@@ -10,7 +10,7 @@ export const INK_COLORS = {
 } as const;
 
 /** The properties other than `kind` are SVG attributes. */
-export interface PathShape {
+interface PathShape {
   readonly kind: 'path';
   readonly d: string;
   readonly fill: string;

@@ -7,7 +7,7 @@ import { getEffectiveWeaveType, getWeaveStructure } from './weaveStructure';
 const CENTIMETERS_PER_METER = 100;
 const INCHES_PER_YARD = 36;
 
-export interface WarpYarn {
+interface WarpYarn {
   readonly paletteIndex: number;
   readonly warpEndCount: number;
   readonly yarnLength: number;

@@ -12,7 +12,7 @@ export const MAX_FLOAT_LIMIT = 99;
 
 export const floatLimitSchema = z.int().min(MIN_FLOAT_LIMIT).max(MAX_FLOAT_LIMIT);
 
-export interface ExcessColorsFinding {
+interface ExcessColorsFinding {
   readonly kind: 'excessColors';
   /** The whole column. */
   readonly region: Selection;
@@ -20,7 +20,7 @@ export interface ExcessColorsFinding {
   readonly paletteIndices: readonly number[];
 }
 
-export interface RowCountFinding {
+interface RowCountFinding {
   readonly kind: 'rowCount';
   /** The rows after the last complete cycle. */
   readonly region: Selection;

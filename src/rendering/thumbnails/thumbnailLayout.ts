@@ -12,7 +12,7 @@ const MAX_OVERVIEW_HEIGHT_RATIO = 6;
 const SAMPLE_HEIGHT_RATIO = 0.7;
 
 /** In pixels. */
-export interface ThumbnailLayout {
+interface ThumbnailLayout {
   readonly size: Size;
   readonly sections: readonly BandSection[];
 }

@@ -12,7 +12,7 @@ const STRIP_GAP_RATIO = 0.14;
 const MIN_STRIP_GAP_COLUMNS = 0.6;
 
 /** The part of a chart that a tile must show. */
-export interface TileContent {
+interface TileContent {
   readonly columnCount: number;
   readonly rowCount: number;
   readonly cellHeightRatio: number;
