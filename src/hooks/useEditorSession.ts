@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -11,35 +10,32 @@ interface EditorSession {
   reloadChart: () => void;
 }
 
-/** Keeps `chartId` open in the editor store until the calling screen unmounts. */
+/**
+ * Keeps `chartId` open in the editor store until the calling screen unmounts. The store holds one chart,
+ * so a route to the Editor must pop to the mounted one instead of pushing a second.
+ */
 export function useEditorSession(chartId: string): EditorSession {
   const runtime = useRuntime();
-  const { editorStore } = runtime;
-  const isReady = useStore(editorStore, (state) => state.chartId === chartId && state.chart !== null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const isReady = useStore(runtime.editorStore, (state) => state.chartId === chartId && state.chart !== null);
+  const [failedChartId, setFailedChartId] = useState<string | null>(null);
 
-  const reloadChart = useCallback(() => {
-    setHasFailed(false);
+  const startLoading = useCallback(() => {
     openChart(runtime, chartId).catch((error: unknown) => {
       reportError(runtime.services, error);
-      setHasFailed(true);
+      setFailedChartId(chartId);
     });
   }, [runtime, chartId]);
 
-  // Checked on every focus, because an Editor higher in the stack replaces the store's chart.
-  useFocusEffect(
-    useCallback(() => {
-      if (editorStore.getState().chartId !== chartId) reloadChart();
-    }, [editorStore, chartId, reloadChart]),
-  );
+  useEffect(() => {
+    startLoading();
+    return () => closeChart(runtime);
+  }, [runtime, startLoading]);
 
-  useEffect(
-    () => () => {
-      if (runtime.editorStore.getState().chartId === chartId) closeChart(runtime);
-    },
-    [runtime, chartId],
-  );
+  function reloadChart(): void {
+    setFailedChartId(null);
+    startLoading();
+  }
 
   if (isReady) return { status: 'ready', reloadChart };
-  return { status: hasFailed ? 'failed' : 'loading', reloadChart };
+  return { status: failedChartId === chartId ? 'failed' : 'loading', reloadChart };
 }

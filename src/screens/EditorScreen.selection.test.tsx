@@ -4,6 +4,7 @@ import { dragAcrossCells, dragAlongHeader } from '@dev/testing/canvasTouches';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
 import { readStoredRows, renderEditor, type StoredChart } from '@dev/testing/editorScreen';
 import { advanceTime, pressButton, pressControl } from '@dev/testing/renderApp';
+import { mockSystemBack, pressSystemBack } from '@dev/testing/systemBack';
 
 const INITIAL_ROWS = ['AA', 'BB', 'CA', 'DA', 'EA', 'FF', 'GG', 'HH'];
 const chart = createChartFromRows(INITIAL_ROWS);
@@ -14,6 +15,8 @@ async function holdButton(name: string, duration: number): Promise<void> {
   const user = userEvent.setup({ advanceTimers: advanceTime });
   await user.longPress(screen.getByRole('button', { name }), { duration });
 }
+
+mockSystemBack();
 
 beforeEach(async () => {
   storedChart = await renderEditor(chart);
@@ -130,6 +133,13 @@ describe('Duplicate motif', () => {
     await pressButton('Cancel');
 
     expect(await readStoredRows(storedChart)).toEqual(INITIAL_ROWS);
+    expect(screen.getByText('Rows 3–5 · Columns 1–2')).toBeVisible();
+  });
+
+  test('Android Back cancels the copy and stays in the Editor', async () => {
+    await pressSystemBack();
+
+    expect(screen.queryByRole('button', { name: 'Paste' })).not.toBeOnTheScreen();
     expect(screen.getByText('Rows 3–5 · Columns 1–2')).toBeVisible();
   });
 

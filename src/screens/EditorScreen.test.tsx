@@ -2,13 +2,22 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 
+import { createProject } from '@/actions/project/projects';
+import { addChart } from '@/actions/storage/charts';
 import { App } from '@/App';
 import type { FileStore } from '@/services/fileStore';
 import { getChartPath } from '@/storage/storagePaths';
+import { seedStorage } from '@dev/scenarios/seedStorage';
 import { getCellPoint } from '@dev/testing/canvasPoints';
 import { fireTouch, tapCell, tapHeader, TEST_CANVAS_SIZE } from '@dev/testing/canvasTouches';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
-import { readStoredChart, readStoredRows, renderEditor, storeTestChart } from '@dev/testing/editorScreen';
+import {
+  readStoredChart,
+  readStoredRows,
+  renderEditor,
+  storeTestChart,
+  type StoredChart,
+} from '@dev/testing/editorScreen';
 import { advanceTime, pressButton, pressControl, renderApp } from '@dev/testing/renderApp';
 
 const BLANK_ROWS = ['AAA', 'AAA'];
@@ -75,6 +84,35 @@ test('the history survives a visit to the Tracker', async () => {
   await pressButton('Undo');
 
   expect(await readStoredRows(storedChart)).toEqual(BLANK_ROWS);
+});
+
+describe('a second chart opened from a project above the Editor', () => {
+  let secondChart: StoredChart;
+
+  beforeEach(async () => {
+    const { services, chartId } = await storeTestChart(chart);
+    secondChart = await seedStorage(services, (runtime) => {
+      const { id } = addChart(runtime, { name: 'Border', folderId: null, chart });
+      createProject(runtime, { name: 'Gift', folderId: null, chartIds: [chartId, id] });
+      return { services, chartId: id };
+    });
+    await renderApp(services);
+    for (const name of ['Test', 'Weave', 'More', 'Open project', 'Actions for Border', 'Edit chart']) {
+      await pressButton(name);
+    }
+  });
+
+  test('receives the edits', async () => {
+    await tapCell(chart, FIRST_CELL);
+
+    expect(await readStoredRows(secondChart)).toEqual(['BAA', 'AAA']);
+  });
+
+  test('replaces the first, so Back returns to the library', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+  });
 });
 
 test('a chart that failed to load opens after Try again', async () => {
