@@ -4,6 +4,7 @@ import { getButton, launchApp, tapButton } from './support/app';
 import { dragAlongHeader, locateCells, readScreenColors, tapCell } from './support/chartCanvas';
 import { expect, test } from './support/fixtures';
 import { getCenter, TouchGesture } from './support/touch';
+import { createChart } from './support/weaving';
 
 const CHART_SIZE = { width: 20, height: 30 };
 const [CREAM, RED, NAVY] = ['#F3EAD8', '#B3261E', '#1F3A5F'];
@@ -17,9 +18,7 @@ async function readFirstColumn(page: Page): Promise<string[]> {
 
 test.beforeEach(async ({ page }) => {
   await launchApp(page);
-  await tapButton(page, 'New chart');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Test');
-  await tapButton(page, 'Create chart');
+  await createChart(page, 'Test', 'Pickup', CHART_SIZE);
   await tapCell(page, CHART_SIZE, { rowIndex: 2, columnIndex: 0 });
   await tapCell(page, CHART_SIZE, { rowIndex: 4, columnIndex: 0 });
   await page.getByRole('radio', { name: 'Color 3' }).tap();

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { captureScreenshot, getButton, launchApp, tapButton } from '../support/app';
 import { dragAcrossCells } from '../support/chartCanvas';
 import { test } from '../support/fixtures';
+import { createChart, tapEditorMenuItem } from '../support/weaving';
 
 const DIAMOND_PATH_SIZE = { width: 21, height: 48 };
 
@@ -42,6 +43,8 @@ test('selection, nudge and duplicate', async ({ page }) => {
   await tapButton(page, 'Nudge up');
   await tapButton(page, 'More');
   await captureScreenshot(page, 'editor-selection-wrapped');
+  await tapEditorMenuItem(page, 'Rows…');
+  await captureScreenshot(page, 'editor-selection-wrapped-rows');
 });
 
 test('clipped duplicate', async ({ page }) => {
@@ -61,12 +64,8 @@ test('clipped duplicate', async ({ page }) => {
 
 test('new chart with its hints', async ({ page }) => {
   await launchApp(page);
-  await tapButton(page, 'New chart');
-  await page
-    .getByRole('textbox', { name: 'Name' })
-    .fill('Wedding belt from Setesdal, recharted with wide borders');
-  await tapButton(page, 'Create chart');
-  await getButton(page, 'Weave').waitFor();
+  const name = 'Wedding belt from Setesdal, recharted with wide borders';
+  await createChart(page, name, 'Pickup', { width: 20, height: 30 });
   await captureScreenshot(page, 'editor-hint-pan');
   await tapButton(page, 'Dismiss tip');
   await captureScreenshot(page, 'editor-hint-headers');

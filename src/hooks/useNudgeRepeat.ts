@@ -4,7 +4,7 @@ import { nudgeSelection } from '@/actions/editor/selectionActions';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { NudgeDirection } from '@/domain/selection/nudge';
 
-export const NUDGE_REPEAT_INTERVAL_MS = 140;
+const NUDGE_REPEAT_INTERVAL_MS = 140;
 
 interface NudgeRepeat {
   startRepeat: () => void;

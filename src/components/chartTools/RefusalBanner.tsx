@@ -1,15 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import type { Refusal } from './refusals';
 
 export function RefusalBanner({ title, message }: Refusal): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View role="alert">

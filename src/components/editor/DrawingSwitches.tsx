@@ -7,26 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { updatePaintOptions } from '@/actions/editor/toolActions';
-import { updateChartOptions } from '@/actions/storage/charts';
-import { showToast } from '@/components/ui/showToast';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useChartOptionsUpdate } from '@/components/weaving/useChartOptionsUpdate';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { ChartDetails } from '@/hooks/useChartDetails';
 import { useSetting } from '@/hooks/useSetting';
-import { reportError } from '@/services/reportError';
 
 export function DrawingSwitches({ details }: { details: ChartDetails }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const { chart, isMirrorPaintEnabled, isColumnPaintEnabled } = useStore(runtime.editorStore);
   const [stylusOnlyPaint, setStylusOnlyPaint] = useSetting('stylusOnlyPaint');
-
-  function setOffsetRows(hasOffsetRows: boolean): void {
-    updateChartOptions(runtime, details.id, { hasOffsetRows }).catch((error: unknown) => {
-      reportError(runtime.services, error);
-      showToast({ title: t('editor.menu.offsetRowsError'), tone: 'danger' });
-    });
-  }
+  const updateChartOptions = useChartOptionsUpdate(details.id);
 
   return (
     <>
@@ -46,7 +38,7 @@ export function DrawingSwitches({ details }: { details: ChartDetails }): ReactEl
           label={t('editor.menu.offsetRows')}
           description={t('editor.menu.offsetRowsDescription')}
           value={chart?.hasOffsetRows ?? false}
-          onChange={setOffsetRows}
+          onChange={(hasOffsetRows) => updateChartOptions({ hasOffsetRows })}
         />
       )}
       <SwitchRow

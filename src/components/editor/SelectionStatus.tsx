@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { clearSelection } from '@/actions/editor/selectionActions';
@@ -11,6 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pill } from '@/components/ui/Pill';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { selectBlockingEdge, type EditorState } from '@/stores/editorStore';
 import { SPACING } from '@/theme/layout';
 
@@ -42,10 +43,7 @@ export function SelectionStatus({ canOfferWrap }: { canOfferWrap: boolean }): Re
   );
   const status = useStore(runtime.editorStore, (state) => formatStatus(t, state));
   const blockingEdge = useStore(runtime.editorStore, selectBlockingEdge);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   return (
     <View style={styles.status}>

@@ -6,7 +6,7 @@ import { copyMotif, replaceSelection, type Motif } from './motif';
 
 export type FlipDirection = 'leftRight' | 'topBottom';
 
-export function flipMotif(motif: Motif, direction: FlipDirection): Motif {
+function flipMotif(motif: Motif, direction: FlipDirection): Motif {
   const { width, height } = motif;
   const cells = motif.cells.slice();
   // Reversing all cells flips both ways; reversing each row then cancels the left-right flip.
