@@ -5,6 +5,8 @@ const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs
 const path = require('node:path');
 const { before, describe, test } = require('node:test');
 
+const { listInvalidWorkletCaptures } = require('./workletCaptures');
+
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const BUNDLE_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/native');
 
@@ -64,6 +66,10 @@ describe('release bundles', () => {
       );
     });
   }
+});
+
+test('a worklet captures only worklets that are defined before it', () => {
+  assert.deepEqual(listInvalidWorkletCaptures(ROOT_DIRECTORY), []);
 });
 
 describe('Info.plist', () => {
