@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { redoEdit, undoEdit } from '@/actions/editor/commitEdit';
 import { setOpenChartLocked } from '@/actions/editor/editorSession';
+import { cancelPaste } from '@/actions/editor/selectionActions';
 import type { Chart } from '@/domain/chart/chart';
 import { createChartBitmap } from '@/rendering/chart/chartBitmap';
 import { createRegion } from '@dev/testing/canvasScenes';
@@ -9,7 +10,7 @@ import { chartArbitrary } from '@dev/testing/chartArbitrary';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
 import { createEditorRuntime, getOpenChart } from '@dev/testing/editorRuntime';
 
-import { commitStroke, setStrokeActive } from './canvasCommands';
+import { commitStroke, movePaste, setStrokeActive } from './canvasCommands';
 import { watchCanvasScene, type SceneContent } from './watchCanvasScene';
 
 const WHITE = [255, 255, 255, 255];
@@ -88,4 +89,37 @@ test('a stroke keeps the content object, so that the lines and headers are not r
   commitStroke(runtime, [createRegion(0, 0, 1, 1)]);
 
   expect(contents[1]).toBe(contents[0]);
+});
+
+describe('a floating duplicate', () => {
+  async function watchDuplicate() {
+    const watcher = await watchChart(createChartFromRows(['BA', 'AA'], { columnPalettes: { 1: [null, 2] } }));
+    watcher.runtime.editorStore.setState({
+      selection: createRegion(0, 0, 1, 1),
+      pastePosition: { rowIndex: 0, columnIndex: 1 },
+    });
+    return watcher;
+  }
+
+  test('shows the overrides of the column under it', async () => {
+    const { bitmaps } = await watchDuplicate();
+
+    expect(bitmaps.at(-1)).toEqual([...BLACK, ...RED, ...WHITE, ...WHITE]);
+  });
+
+  test('restores the cells that it leaves', async () => {
+    const { runtime, bitmaps } = await watchDuplicate();
+
+    movePaste(runtime, { rowIndex: 1, columnIndex: 0 });
+
+    expect(bitmaps.at(-1)).toEqual([...BLACK, ...WHITE, ...BLACK, ...WHITE]);
+  });
+
+  test('disappears when it is cancelled', async () => {
+    const { runtime, bitmaps } = await watchDuplicate();
+
+    cancelPaste(runtime);
+
+    expect(bitmaps.at(-1)).toEqual([...BLACK, ...WHITE, ...WHITE, ...WHITE]);
+  });
 });

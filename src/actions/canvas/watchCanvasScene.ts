@@ -6,6 +6,9 @@ import type { CanvasScene } from '@/domain/canvas/canvasScene';
 import { getChartGrid } from '@/domain/canvas/chartGrid';
 import { getBrushColorSpans, type BrushOptions } from '@/domain/canvas/stroke';
 import type { Chart, IndexRange } from '@/domain/chart/chart';
+import { getSelectionRowRanges } from '@/domain/chart/selection';
+import { copyMotif, pasteMotif } from '@/domain/selection/motif';
+import { getPasteRegion } from '@/domain/selection/pasteTarget';
 import { createChartBitmap, updateChartBitmap, type ChartBitmap } from '@/rendering/chart/chartBitmap';
 import type { Unsubscribe } from '@/services/services';
 
@@ -39,7 +42,7 @@ function getSceneInputs(runtime: Runtime): SceneInputs | null {
     isMirrorPaintEnabled: state.isMirrorPaintEnabled,
     isColumnPaintEnabled: state.isColumnPaintEnabled,
     selection: state.selection,
-    pastePosition: state.pastePosition,
+    pastePosition: state.previewChart ? null : state.pastePosition,
     highlightedRegion: state.highlightedRegion,
   };
 }
@@ -79,6 +82,30 @@ function differOnlyInCells(first: SceneInputs, second: SceneInputs): boolean {
   );
 }
 
+/** A floating duplicate is shown as pasted, so that it takes the overrides of the columns under it. */
+function getDisplayedChart({ chart, selection, pastePosition }: SceneInputs): Chart {
+  if (!selection || !pastePosition) return chart;
+  return pasteMotif(chart, copyMotif(chart, selection), pastePosition).chart;
+}
+
+function getFloatingRowRanges({ chart, selection, pastePosition }: SceneInputs): IndexRange[] {
+  const region = selection && pastePosition && getPasteRegion(chart, selection, pastePosition);
+  return region ? getSelectionRowRanges(region, chart.height) : [];
+}
+
+/** Returns the rows whose pixels can differ, or null for all rows. */
+function getStaleRowRanges(
+  previous: SceneInputs,
+  next: SceneInputs,
+  changedRowRanges: readonly IndexRange[] | null,
+): IndexRange[] | null {
+  const floatingRowRanges = [previous, next].flatMap(getFloatingRowRanges);
+  if (haveSamePixels(previous.chart, next.chart)) return floatingRowRanges;
+  // changedRowRanges compares two committed charts, so it says nothing about a preview.
+  if (previous.isPreview || next.isPreview || !changedRowRanges) return null;
+  return [...changedRowRanges, ...floatingRowRanges];
+}
+
 function refreshBitmap(
   bitmap: ChartBitmap | null,
   chart: Chart,
@@ -104,14 +131,13 @@ export function watchCanvasScene(runtime: Runtime, listener: SceneListener): Uns
     if (!content || !previousInputs || !differOnlyInCells(previousInputs, inputs)) {
       content = createSceneContent(inputs);
     }
-    if (previousInputs && haveSamePixels(previousInputs.chart, inputs.chart)) {
+    const { changedRowRanges } = runtime.editorStore.getState();
+    const staleRowRanges = previousInputs && getStaleRowRanges(previousInputs, inputs, changedRowRanges);
+    if (staleRowRanges?.length === 0) {
       listener(content, null);
       return;
     }
-    // changedRowRanges compares two committed charts, so it says nothing about a preview.
-    const isCommittedEdit = previousInputs?.isPreview === false && !inputs.isPreview;
-    const { changedRowRanges } = runtime.editorStore.getState();
-    bitmap = refreshBitmap(bitmap, inputs.chart, isCommittedEdit ? changedRowRanges : null);
+    bitmap = refreshBitmap(bitmap, getDisplayedChart(inputs), staleRowRanges);
     listener(content, bitmap);
   }
 

@@ -17,7 +17,6 @@ import {
   type Viewport,
 } from '@/domain/canvas/chartGrid';
 import { intersectRects, type Rect } from '@/domain/canvas/geometry';
-import type { CellPosition } from '@/domain/chart/chart';
 import type { Selection } from '@/domain/chart/selection';
 
 import { createAliasedPaint } from './paints';
@@ -59,28 +58,20 @@ function roundUpToPixels(length: number, pixelRatio: number): number {
   return Math.ceil(length * pixelRatio) / pixelRatio;
 }
 
-/** Draws the cells of `source` with their top left cell at `target`. `image` has one pixel per cell. */
-export function drawCellRegion(
-  canvas: SkCanvas,
-  image: SkImage,
-  view: ChartView,
-  source: Selection,
-  target: CellPosition,
-): void {
+/** Draws the cells of `region`, which must not wrap. `image` has one pixel per cell. */
+export function drawCellRegion(canvas: SkCanvas, image: SkImage, view: ChartView, region: Selection): void {
   'worklet';
   const { grid, viewport } = view;
   const filterMode = viewport.cellSize * view.pixelRatio < 1 ? FilterMode.Linear : FilterMode.Nearest;
   const visibleRange = getVisibleRowRange(grid, viewport, view.bounds);
-  const startIndex = Math.max(visibleRange.startIndex, target.rowIndex);
-  const endIndex = Math.min(visibleRange.endIndex, target.rowIndex + source.rowCount);
+  const startIndex = Math.max(visibleRange.startIndex, region.rowIndex);
+  const endIndex = Math.min(visibleRange.endIndex, region.rowIndex + region.rowCount);
   const isOffsetVisible = grid.hasOffsetRows && viewport.cellSize >= MIN_OFFSET_ROW_CELL_SIZE;
   const rowCount = isOffsetVisible ? 1 : endIndex - startIndex;
 
   for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex += rowCount) {
-    const sourceY = source.rowIndex + rowIndex - target.rowIndex;
-    const sourceRect = { x: source.columnIndex, y: sourceY, width: source.columnCount, height: rowCount };
-    const region = { rowIndex, rowCount, columnIndex: target.columnIndex, columnCount: source.columnCount };
-    const targetRect = getRegionRect(grid, viewport, region);
+    const sourceRect = { x: region.columnIndex, y: rowIndex, width: region.columnCount, height: rowCount };
+    const targetRect = getRegionRect(grid, viewport, { ...region, rowIndex, rowCount });
     canvas.drawImageRectOptions(image, sourceRect, targetRect, filterMode, MipmapMode.None, null);
   }
 }
@@ -88,7 +79,7 @@ export function drawCellRegion(
 export function drawCells(canvas: SkCanvas, image: SkImage, view: ChartView): void {
   'worklet';
   const region = { rowIndex: 0, columnIndex: 0, rowCount: view.grid.height, columnCount: view.grid.width };
-  drawCellRegion(canvas, image, view, region, region);
+  drawCellRegion(canvas, image, view, region);
 }
 
 function drawRowLines(canvas: SkCanvas, { grid, viewport, bounds }: ChartView, style: LineStyle): void {

@@ -6,7 +6,7 @@ import type { Selection } from '@/domain/chart/selection';
 
 import { drawCells, drawGridLines, drawGuidelines } from './drawChart';
 import { drawHeader } from './drawHeaders';
-import { drawMovingCells, drawRegionOutlines, drawSelectionHandles } from './drawSelection';
+import { drawNudgedCells, drawRegionOutlines, drawSelectionHandles } from './drawSelection';
 import type { EditorView } from './editorView';
 import { createAliasedPaint } from './paints';
 
@@ -48,7 +48,7 @@ export function drawCellLayer(canvas: SkCanvas, { view, image, strokeRegions }: 
   canvas.save();
   canvas.clipRect(view.bounds, ClipOp.Intersect, false);
   drawCells(canvas, image, view);
-  drawMovingCells(canvas, image, view);
+  drawNudgedCells(canvas, image, view);
   if (strokeRegions.length > 0) drawStroke(canvas, view, strokeRegions);
   canvas.restore();
 }

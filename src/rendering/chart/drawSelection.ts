@@ -21,34 +21,29 @@ const SHADOW_OFFSET = 3;
 // Every frame shares it, because the native SkMaskFilter has no dispose().
 const SHADOW_FILTER = Skia.MaskFilter.MakeBlur(BlurStyle.Normal, SHADOW_BLUR_SIGMA, true);
 
+/** Draws only outside `rect`, so that the cells inside keep their colors. */
 function drawShadow(canvas: SkCanvas, rect: Rect): void {
   'worklet';
   const paint = createFillPaint(SHADOW_COLOR);
   paint.setMaskFilter(SHADOW_FILTER);
-  canvas.drawRect({ ...rect, y: rect.y + SHADOW_OFFSET }, paint);
+  canvas.save();
+  canvas.clipRect(rect, ClipOp.Difference, false);
+  canvas.drawRect(inflateRect({ ...rect, y: rect.y + SHADOW_OFFSET }, OUTLINE_WIDTH), paint);
+  canvas.restore();
   paint.dispose();
 }
 
-/** Draws the selected cells where a duplicate floats, or where a nudge animation has brought them. */
-export function drawMovingCells(canvas: SkCanvas, image: SkImage, view: EditorView): void {
+/** Draws the selected cells where the nudge animation has brought them. */
+export function drawNudgedCells(canvas: SkCanvas, image: SkImage, view: EditorView): void {
   'worklet';
-  const { grid, viewport, selectionViewport } = view;
-  const { selection, pastePosition } = view.scene;
-  const isNudging = selectionViewport.x !== viewport.x || selectionViewport.y !== viewport.y;
-  if (!selection || (!pastePosition && !isNudging)) return;
+  const { scene, grid, viewport, selectionViewport } = view;
+  const isAnimating = selectionViewport.x !== viewport.x || selectionViewport.y !== viewport.y;
+  if (!scene.selection || !isAnimating) return;
 
-  const floatingRegion = getFloatingRegion(view.scene);
   canvas.save();
   canvas.clipRect(getChartRect(grid, viewport), ClipOp.Intersect, false);
-  if (floatingRegion)
-    drawShadow(canvas, inflateRect(getRegionRect(grid, viewport, floatingRegion), OUTLINE_WIDTH));
-  let drawnRowCount = 0;
-  for (const part of splitRegion(grid, selection)) {
-    const target = pastePosition
-      ? { ...pastePosition, rowIndex: pastePosition.rowIndex + drawnRowCount }
-      : part;
-    drawCellRegion(canvas, image, { ...view, viewport: selectionViewport }, part, target);
-    drawnRowCount += part.rowCount;
+  for (const part of splitRegion(grid, scene.selection)) {
+    drawCellRegion(canvas, image, { ...view, viewport: selectionViewport }, part);
   }
   canvas.restore();
 }
@@ -88,6 +83,7 @@ export function drawRegionOutlines(canvas: SkCanvas, view: EditorView): void {
 
   canvas.save();
   canvas.clipRect(inflateRect(view.bounds, OUTLINE_WIDTH), ClipOp.Intersect, false);
+  if (floatingRegion) drawShadow(canvas, getRegionRect(grid, viewport, floatingRegion));
   for (const part of scene.selection ? splitRegion(grid, scene.selection) : []) {
     drawSelectionOutline(canvas, getRegionRect(grid, view.selectionViewport, part), colors);
   }
