@@ -9,8 +9,7 @@ import {
   getItemPoint,
   getVisibleItemNames,
   liftItem,
-  swipeList,
-  swipeRow,
+  swipeItem,
 } from './support/library';
 import { getCenter } from './support/touch';
 
@@ -81,21 +80,22 @@ test('a long press released in place opens the menu and not the chart', async ({
 });
 
 test('swiping a row reveals its actions', async ({ page }) => {
+  await page.clock.install();
   await launchApp(page, 'examples');
   await tapButton(page, 'Show as list');
 
-  await swipeRow(page, 'Diamond path');
+  await swipeItem(page, 'Diamond path', { x: -150, y: 0 });
 
-  // Chromium spends the first tap after a swipe on stopping its fling.
+  // Chromium consumes the first tap after a swipe to cancel the fling.
   await getButton(page, 'Duplicate').click();
   await expect(getItem(page, 'Diamond path (2)')).toBeVisible();
 });
 
 test('a touch that moves before the long press scrolls the list', async ({ page }) => {
+  await page.clock.install();
   await launchApp(page, 'examples');
-  const start = await getCenter(getItem(page, 'Running key'));
 
-  await swipeList(page, start, { x: start.x, y: start.y - 200 });
+  await swipeItem(page, 'Running key', { x: 0, y: -200 });
 
   await expect.poll(() => getScrollOffset(page)).toBeGreaterThan(50);
 });
@@ -133,6 +133,7 @@ test('in a long folder, a drag scrolls at the edge and can still drop on the bre
   await page.getByRole('searchbox').fill('Collection 50');
   await tapButton(page, 'Collection 50');
   await getButton(page, 'Go to Library').waitFor();
+  await expect.poll(() => getVisibleItemNames(page)).not.toEqual([]);
   const [name] = await getVisibleItemNames(page);
   const gesture = await liftItem(page, name);
 

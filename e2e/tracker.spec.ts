@@ -11,6 +11,8 @@ import {
   weaveFromLibrary,
 } from './support/tracker';
 
+const LONG_PRESS_MS = 1000;
+
 async function dragBy(page: Page, locator: Locator, offset: Point): Promise<void> {
   const { x, y } = await getCenter(locator);
   const gesture = await TouchGesture.startGesture(page, [{ x, y }]);
@@ -95,16 +97,16 @@ test('the buttons stay in place when the counts and the status change', async ({
 });
 
 test('a long press and drag reorders the charts of a project', async ({ page }) => {
+  await page.clock.install();
   await launchApp(page, 'examples');
   await tapButton(page, 'Camera strap');
   const cards = page.getByRole('button', { name: /, Row \d+ of 48$/ });
   await expect(cards).toHaveCount(2);
-  const getCardWidth = async () => (await cards.first().locator('..').boundingBox())?.width ?? 0;
-  const restingWidth = await getCardWidth();
+  await cards.first().hover({ trial: true });
   const destination = await getCenter(cards.last());
 
   const drag = await TouchGesture.startGesture(page, [await getCenter(cards.first())]);
-  await expect.poll(getCardWidth).toBeGreaterThan(restingWidth * 1.02);
+  await page.clock.runFor(LONG_PRESS_MS);
   await drag.movePointers([{ x: destination.x, y: destination.y + 20 }]);
   await expect.poll(async () => (await getCenter(cards.last())).y).toBeLessThan(destination.y);
   await drag.releasePointers();

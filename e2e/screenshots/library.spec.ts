@@ -1,6 +1,6 @@
 import { captureScreenshot, launchApp, tapButton } from '../support/app';
 import { test } from '../support/fixtures';
-import { getDropSegment, getItem, getItemPoint, liftItem, swipeRow } from '../support/library';
+import { getDropSegment, getItem, getItemPoint, liftItem, swipeItem } from '../support/library';
 import { getCenter } from '../support/touch';
 
 test('first use', async ({ page }) => {
@@ -83,11 +83,12 @@ test('dragging in the grid', async ({ page }) => {
 });
 
 test('the list inside a folder', async ({ page }) => {
+  await page.clock.install();
   await launchApp(page, 'examples');
   await tapButton(page, 'Show as list');
   await captureScreenshot(page, 'library-list');
   await tapButton(page, 'Inkle');
-  await swipeRow(page, 'Bookmark');
+  await swipeItem(page, 'Bookmark', { x: -150, y: 0 });
   await captureScreenshot(page, 'library-swipe');
   await tapButton(page, 'Lock');
   const gesture = await liftItem(page, 'Bookmark');

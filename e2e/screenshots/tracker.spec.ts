@@ -1,4 +1,8 @@
+import { serializeChartFile } from '@/domain/formats/chartFile';
+import { createChartFromRows } from '@dev/testing/chartBuilders';
+
 import { captureScreenshot, launchApp, tapButton } from '../support/app';
+import { createTestFile, openIncomingFile } from '../support/files';
 import { test } from '../support/fixtures';
 import { openSampleTracker, submitGoToRow, weaveFromLibrary } from '../support/tracker';
 
@@ -64,6 +68,23 @@ test('tracker with a 400×2000 chart', async ({ page }) => {
   await tapButton(page, 'Zoom in');
   await page.getByLabel('Block counts').getByRole('button').nth(11).tap();
   await captureScreenshot(page, 'tracker-wide-zoomed');
+});
+
+test('tracker with 400 counts in a row', async ({ page }) => {
+  const chart = createChartFromRows(['AB', 'BC', 'CA', 'BA'].map((pair) => pair.repeat(200)));
+  await launchApp(page);
+  await openIncomingFile(
+    page,
+    createTestFile('checks.bandchart', serializeChartFile({ name: 'Checks', chart })),
+  );
+  await tapButton(page, 'Import chart');
+  await weaveFromLibrary(page, 'Checks');
+  await captureScreenshot(page, 'tracker-400-counts');
+
+  await page.getByLabel('Block counts').evaluate((element) => (element.scrollTop = element.scrollHeight));
+  await captureScreenshot(page, 'tracker-400-counts-end');
+  await page.getByLabel('Block counts').getByRole('button').last().tap();
+  await captureScreenshot(page, 'tracker-400-counts-highlight');
 });
 
 test('tracker while the chart loads', async ({ page }) => {

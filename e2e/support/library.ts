@@ -1,7 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { getButton, tapButton } from './app';
+import { tapButton } from './app';
 import { getCenter, TouchGesture, type Point } from './touch';
+
+/** `clock.pauseAt` rejects a time that has passed, so its argument is ahead by more than a test can last. */
+const CLOCK_PAUSE_OFFSET_MS = 600_000;
 
 export function getItem(page: Page, name: string | RegExp): Locator {
   return page.getByTestId('libraryItem').and(page.getByLabel(name, { exact: true }));
@@ -24,13 +27,17 @@ export function getVisibleItemNames(page: Page): Promise<string[]> {
   );
 }
 
-/** Touches and holds the item until it is lifted. */
-export async function liftItem(page: Page, name: string | RegExp): Promise<TouchGesture> {
-  const item = getItem(page, name);
+/** Waits until the item is at rest in the viewport, with no sheet or screen transition covering it. */
+async function waitForTouchableItem(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('dialog', { includeHidden: true }).first().waitFor({ state: 'detached' });
   await page.getByTestId('dragPreview').waitFor({ state: 'detached' });
-  await item.scrollIntoViewIfNeeded();
-  const gesture = await TouchGesture.startGesture(page, [await getCenter(item)]);
+  await getItem(page, name).hover({ trial: true });
+}
+
+/** Touches and holds the item until it is lifted. */
+export async function liftItem(page: Page, name: string | RegExp): Promise<TouchGesture> {
+  await waitForTouchableItem(page, name);
+  const gesture = await TouchGesture.startGesture(page, [await getCenter(getItem(page, name))]);
   await page.getByTestId('dragPreview').waitFor();
   return gesture;
 }
@@ -39,22 +46,18 @@ export function getDropSegment(page: Page, label: string): Locator {
   return page.getByTestId('dropBreadcrumb').getByLabel(label);
 }
 
-export async function swipeList(page: Page, start: Point, end: Point): Promise<void> {
-  // Rendering a thumbnail could delay the first move until the touch has become a long press.
-  await page
-    .getByTestId(/^thumbnail-.*-loading$/)
-    .first()
-    .waitFor({ state: 'detached' });
-  const gesture = await TouchGesture.startGesture(page, [start]);
-  await gesture.movePointers([end], 6);
+/**
+ * Swipes from the item's center with the page's timers paused, so that the touch cannot become a long
+ * press on a slow machine. Call `page.clock.install()` before launching the app.
+ */
+export async function swipeItem(page: Page, name: string, offset: Point): Promise<void> {
+  await waitForTouchableItem(page, name);
+  const { x, y } = await getCenter(getItem(page, name));
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_PAUSE_OFFSET_MS);
+  const gesture = await TouchGesture.startGesture(page, [{ x, y }]);
+  await gesture.movePointers([{ x: x + offset.x, y: y + offset.y }]);
   await gesture.releasePointers();
-}
-
-export async function swipeRow(page: Page, name: string): Promise<void> {
-  await getItem(page, name).scrollIntoViewIfNeeded();
-  const start = await getItemPoint(page, name, 0.9, 0.5);
-  await swipeList(page, start, { x: start.x - 240, y: start.y });
-  await getButton(page, 'Rename').waitFor();
+  await page.clock.resume();
 }
 
 export async function createFolder(page: Page, name: string): Promise<void> {
