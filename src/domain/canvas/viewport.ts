@@ -11,7 +11,7 @@ const MAX_DEFAULT_CELL_SIZE = 30;
 const SHORT_CANVAS_MAX_DEFAULT_CELL_SIZE = 20;
 const SHORT_CANVAS_MAX_HEIGHT = 340;
 /** A chart that fits the width only with smaller cells opens at `SCROLLING_CELL_SIZE` instead. */
-const MIN_DEFAULT_CELL_SIZE = 7;
+const MIN_DEFAULT_CELL_SIZE = 6;
 const SCROLLING_CELL_SIZE = 16;
 /** Keeps the cell size positive on a canvas that is smaller than its margins. */
 const MIN_CELL_SIZE = 0.01;
