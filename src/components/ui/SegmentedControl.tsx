@@ -9,7 +9,7 @@ import { RADIUS, SHADOWS, SPACING } from '@/theme/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;
@@ -71,7 +71,14 @@ export function SegmentedControl<Value extends string | number>({
               style={styles.segment}
             >
               {Icon && <Icon size={17} color={colors[foreground]} />}
-              <AppText variant="label" color={foreground} isCompact adjustsFontSizeToFit style={styles.label}>
+              <AppText
+                variant="label"
+                color={foreground}
+                isCompact
+                numberOfLines={optionLabel.includes(' ') ? 2 : 1}
+                adjustsFontSizeToFit
+                style={styles.label}
+              >
                 {optionLabel}
               </AppText>
             </Touchable>
@@ -89,12 +96,13 @@ const styles = StyleSheet.create({
   raised: { boxShadow: SHADOWS.raised },
   segment: {
     flex: 1,
-    height: 48,
+    minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
-  label: { flexShrink: 1, fontSize: 14 },
+  label: { flexShrink: 1, fontSize: 14, lineHeight: 18, textAlign: 'center' },
 });

@@ -1,7 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { advanceTime, enterText, pressButton, renderApp } from '@dev/testing/renderApp';
+import { enterText, pressButton, renderApp } from '@dev/testing/renderApp';
+import { mockSystemBack, pressSystemBack } from '@dev/testing/systemBack';
+
+mockSystemBack();
 
 async function openNewFolderSheet() {
   await renderApp();
@@ -27,12 +30,9 @@ test('a backdrop press closes a sheet without unsaved changes', async () => {
 });
 
 test('Android Back closes the sheet', async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await openNewFolderSheet();
 
-  const [, latestListener] = addListener.mock.calls.at(-1);
-  act(() => void latestListener());
-  await advanceTime(300);
+  await pressSystemBack();
 
   expect(screen.queryByLabelText('Name')).toBeNull();
 });

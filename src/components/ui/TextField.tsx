@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { BaseTextInput } from './BaseTextInput';
 import { FieldFrame } from './FieldFrame';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** `inline` puts the label inside the frame and aligns the text to the right. */
   labelPosition?: 'above' | 'inline';
