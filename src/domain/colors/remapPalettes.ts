@@ -1,6 +1,8 @@
 import type { Chart, ColumnPalette, PaletteColor } from '@/domain/chart/chart';
 import { resolvePaletteIndex } from '@/domain/chart/displayedColors';
 
+import { getStoredIndices } from './storedIndices';
+
 export interface RemapSource {
   readonly chart: Chart;
   /** The new palette index of each old one. Null drops an entry, which no cell may display. */
@@ -21,16 +23,6 @@ interface ColumnRemap {
 
 export function hasOverrides(columnPalette: ColumnPalette): boolean {
   return columnPalette.some((displayedIndex) => displayedIndex !== null);
-}
-
-/** Returns the palette indices that the cells of a column store, ascending. */
-export function getStoredIndices({ cells, width, palette }: Chart, columnIndex: number): number[] {
-  const isStored = new Uint8Array(palette.length);
-  const cellCount = cells.length;
-  for (let cellIndex = columnIndex; cellIndex < cellCount; cellIndex += width) {
-    isStored[cells[cellIndex]] = 1;
-  }
-  return [...palette.keys()].filter((paletteIndex) => isStored[paletteIndex] === 1);
 }
 
 function getColumnEntries({ chart, indexMap }: RemapSource, columnIndex: number): ColumnEntry[] {

@@ -1,7 +1,7 @@
 import { MAX_PALETTE_SIZE, type Chart, type PaletteColor } from '@/domain/chart/chart';
 import { resolvePaletteIndex } from '@/domain/chart/displayedColors';
 import { assertPaletteSize } from '@/domain/colors/paletteEdits';
-import { getStoredIndices } from '@/domain/colors/remapPalettes';
+import { getStoredIndices } from '@/domain/colors/storedIndices';
 
 /** Keeps the position of the first entry with each hex, and the first yarn name given to it. */
 function deduplicateByHex(colors: readonly PaletteColor[]): PaletteColor[] {
@@ -12,7 +12,6 @@ function deduplicateByHex(colors: readonly PaletteColor[]): PaletteColor[] {
   return [...colorByHex.values()];
 }
 
-/** Reads the cells once; `getDisplayedPaletteIndices` reads overridden columns twice. */
 function getDisplayedHexes(chart: Chart): string[] {
   const displayedIndices = Array.from({ length: chart.width }, (_, columnIndex) =>
     getStoredIndices(chart, columnIndex).map((index) => resolvePaletteIndex(chart, columnIndex, index)),
