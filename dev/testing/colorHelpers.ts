@@ -1,4 +1,4 @@
-import { getRowCells, type Chart, type PaletteColor } from '@/domain/chart/chart';
+import { createChart, getRowCells, type Chart, type PaletteColor } from '@/domain/chart/chart';
 
 /** Returns the displayed hex of each cell by row, computed independently of the code under test. */
 export function getDisplayedHexRows(chart: Chart): string[][] {
@@ -16,4 +16,13 @@ export function createSequentialPalette(size: number, firstRgb = 0): PaletteColo
   return Array.from({ length: size }, (_, index) => ({
     hex: `#${(firstRgb + index).toString(16).padStart(6, '0').toUpperCase()}`,
   }));
+}
+
+/** Returns a single column in which each of `colorCount` sequential colors appears once. */
+export function createMulticolorChart(colorCount: number, firstRgb = 0): Chart {
+  return {
+    ...createChart({ width: 1, height: colorCount }, 'pickup'),
+    cells: Uint8Array.from({ length: colorCount }, (_, paletteIndex) => paletteIndex),
+    palette: createSequentialPalette(colorCount, firstRgb),
+  };
 }

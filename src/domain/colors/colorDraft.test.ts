@@ -1,9 +1,10 @@
 import type { Chart } from '@/domain/chart/chart';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
-import { createSequentialPalette, getDisplayedHexRows } from '@dev/testing/colorHelpers';
+import { createMulticolorChart, getDisplayedHexRows } from '@dev/testing/colorHelpers';
 
 import {
   createColorDraft,
+  findOverwrittenIndex,
   reduceColorDraft,
   resolveColorDraft,
   type ColorDraft,
@@ -103,7 +104,7 @@ test('a yarn name typed for columns goes to the entry that they display', () => 
 });
 
 test('a column change that needs a 33rd color is refused', () => {
-  const chart = createChartFromRows(['AA'], { palette: createSequentialPalette(32) });
+  const chart = createMulticolorChart(32);
 
   const draft = applyActions(
     [
@@ -114,6 +115,24 @@ test('a column change that needs a 33rd color is refused', () => {
   );
 
   expect(resolveColorDraft(draft)).toEqual({ chart, isRefused: true });
+});
+
+test.each([
+  ['adds an entry', {}, '#1A2B3C'],
+  ['reuses an unused entry', {}, '#00FF00'],
+  ['edits its own entry in place', { 0: [3] }, '#1A2B3C'],
+])('a column change that %s overwrites no color', (_, columnPalettes, hex) => {
+  const chart = createChartFromRows(['AA'], { columnPalettes });
+
+  const draft = applyActions(
+    [
+      { type: 'setScope', scope: 'columns' },
+      { type: 'setHex', hex },
+    ],
+    chart,
+  );
+
+  expect(findOverwrittenIndex(draft, resolveColorDraft(draft).chart)).toBeNull();
 });
 
 test('adding a color selects it in the chart scope', () => {

@@ -6,6 +6,7 @@ import { convertHexToHsb, convertHsbToHex, type HsbChannel, type HsbColor } from
 import {
   addColor,
   getIndexAfterRemoval,
+  isColorInUse,
   PaletteSizeError,
   removeColor,
   setColorHex,
@@ -36,7 +37,7 @@ export interface ColorDraft {
 
 export interface ColorDraftResult {
   readonly chart: Chart;
-  /** The pending change needs a new entry in a full palette, and `chart` does not include it. */
+  /** The pending change needs a new entry while every entry is in use, and `chart` does not include it. */
   readonly isRefused: boolean;
 }
 
@@ -86,6 +87,15 @@ export function resolveColorDraft({ baseChart, target, pendingChange }: ColorDra
     if (error instanceof PaletteSizeError) return { chart: baseChart, isRefused: true };
     throw error;
   }
+}
+
+/** Returns the unused entry of a full palette that the pending change overwrites in `resolvedChart`. */
+export function findOverwrittenIndex({ baseChart, target }: ColorDraft, resolvedChart: Chart): number | null {
+  const displayedIndex = getDisplayedIndex(resolvedChart, target);
+  const previousColor = baseChart.palette.at(displayedIndex);
+  if (displayedIndex === target.paletteIndex || !previousColor) return null;
+  const isHexChanged = previousColor.hex !== resolvedChart.palette[displayedIndex].hex;
+  return isHexChanged && !isColorInUse(baseChart, displayedIndex) ? displayedIndex : null;
 }
 
 function movePendingChange(draft: ColorDraft, target: ColorTarget): ColorDraft {

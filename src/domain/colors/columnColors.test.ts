@@ -2,7 +2,11 @@ import fc from 'fast-check';
 
 import { chartArbitrary, hexArbitrary } from '@dev/testing/chartArbitrary';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
-import { createSequentialPalette, getDisplayedHexRows } from '@dev/testing/colorHelpers';
+import {
+  createMulticolorChart,
+  createSequentialPalette,
+  getDisplayedHexRows,
+} from '@dev/testing/colorHelpers';
 
 import { resetColumnColors, setColumnHex } from './columnColors';
 import { PaletteSizeError } from './paletteEdits';
@@ -54,10 +58,20 @@ describe('setColumnHex', () => {
     expect(setColumnHex(sourceChart, FIRST_TWO_COLUMNS, 0, '#FFFFFF').columnPalettes).toEqual({});
   });
 
-  test('refuses a new hex when the palette is full', () => {
-    const chart = createChartFromRows(['AAA'], { palette: createSequentialPalette(32) });
+  test('refuses a new hex with 32 colors in use', () => {
+    const chart = createMulticolorChart(32);
 
-    expect(() => setColumnHex(chart, FIRST_TWO_COLUMNS, 0, '#1A2B3C')).toThrow(PaletteSizeError);
+    expect(() => setColumnHex(chart, { startIndex: 0, endIndex: 1 }, 0, '#1A2B3C')).toThrow(PaletteSizeError);
+  });
+
+  test('overwrites the last unused entry of a full palette', () => {
+    const palette = createSequentialPalette(32).map((color) => ({ ...color, yarnName: 'Wool' }));
+    const sourceChart = createChartFromRows(['AAA'], { palette, columnPalettes: { 2: [31] } });
+
+    const chart = setColumnHex(sourceChart, FIRST_TWO_COLUMNS, 0, '#1A2B3C');
+
+    expect(chart.palette.slice(30)).toEqual([{ hex: '#1A2B3C' }, { hex: '#00001F', yarnName: 'Wool' }]);
+    expect(chart.columnPalettes).toEqual({ 0: [30], 1: [30], 2: [31] });
   });
 
   test('accepts an existing hex when the palette is full', () => {

@@ -1,8 +1,8 @@
-import type { Chart, IndexRange } from '@/domain/chart/chart';
+import { MAX_PALETTE_SIZE, type Chart, type IndexRange } from '@/domain/chart/chart';
 import { resolvePaletteIndex } from '@/domain/chart/displayedColors';
 import { sliceColumns } from '@/domain/lines/spliceLines';
 
-import { addColor, isColorInUse, setColorHex } from './paletteEdits';
+import { addColor, isColorInUse, replaceColor, setColorHex } from './paletteEdits';
 import { hasOverrides } from './remapPalettes';
 
 /** A `displayedIndex` equal to `paletteIndex` removes the override. */
@@ -47,9 +47,16 @@ function findExclusiveIndex(chart: Chart, columnRange: IndexRange, paletteIndex:
   return [...displayedIndices].find((index) => !isColorInUse(chartWithoutOverrides, index));
 }
 
+/** Returns the last palette index, other than `paletteIndex`, that no cell or override uses. */
+function findUnusedIndex(chart: Chart, paletteIndex: number): number | undefined {
+  return [...chart.palette.keys()]
+    .reverse()
+    .find((index) => index !== paletteIndex && !isColorInUse(chart, index));
+}
+
 /**
  * Makes the cells of `paletteIndex` in `columnRange` display `hex`, and changes no other cell's color.
- * Throws `PaletteSizeError` if that needs a new entry and the palette is full.
+ * In a full palette a new entry overwrites an unused one. Throws `PaletteSizeError` if there is none.
  */
 export function setColumnHex(
   chart: Chart,
@@ -65,6 +72,11 @@ export function setColumnHex(
   const exclusiveIndex = findExclusiveIndex(chart, columnRange, paletteIndex);
   if (exclusiveIndex !== undefined) {
     return setOverrides(setColorHex(chart, exclusiveIndex, hex), columnRange, paletteIndex, exclusiveIndex);
+  }
+
+  const unusedIndex = palette.length < MAX_PALETTE_SIZE ? undefined : findUnusedIndex(chart, paletteIndex);
+  if (unusedIndex !== undefined) {
+    return setOverrides(replaceColor(chart, unusedIndex, { hex }), columnRange, paletteIndex, unusedIndex);
   }
   return setOverrides(addColor(chart, hex), columnRange, paletteIndex, palette.length);
 }

@@ -21,7 +21,7 @@ export function assertPaletteSize(colorCount: number): void {
   if (colorCount < 1 || colorCount > MAX_PALETTE_SIZE) throw new PaletteSizeError(colorCount);
 }
 
-function replaceColor(chart: Chart, paletteIndex: number, color: PaletteColor): Chart {
+export function replaceColor(chart: Chart, paletteIndex: number, color: PaletteColor): Chart {
   return { ...chart, palette: chart.palette.map((entry, index) => (index === paletteIndex ? color : entry)) };
 }
 

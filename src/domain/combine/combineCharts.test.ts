@@ -6,7 +6,11 @@ import { parseChartFile, serializeChartFile } from '@/domain/formats/chartFile';
 import { sliceColumns } from '@/domain/lines/spliceLines';
 import { chartArbitrary } from '@dev/testing/chartArbitrary';
 import { createChartFromRows, formatRows, TEST_PALETTE } from '@dev/testing/chartBuilders';
-import { createSequentialPalette, getDisplayedHexRows } from '@dev/testing/colorHelpers';
+import {
+  createMulticolorChart,
+  createSequentialPalette,
+  getDisplayedHexRows,
+} from '@dev/testing/colorHelpers';
 
 import { combineCharts, WidthMismatchError } from './combineCharts';
 
@@ -27,15 +31,6 @@ const chartPairArbitrary = fc.tuple(
   createOverlappingChartArbitrary(0x100),
   createOverlappingChartArbitrary(0x200),
 );
-
-/** A single column in which each of `colorCount` colors appears once. */
-function createMulticolorChart(colorCount: number, firstRgb: number): Chart {
-  return {
-    ...createChart({ width: 1, height: colorCount }, 'pickup'),
-    cells: Uint8Array.from({ length: colorCount }, (_, paletteIndex) => paletteIndex),
-    palette: createSequentialPalette(colorCount, firstRgb),
-  };
-}
 
 test('stackRows keeps every displayed color across different palettes and overrides', () => {
   fc.assert(
@@ -75,6 +70,22 @@ test.each([
   const chart = combineCharts(createChartFromRows(firstRows), createChartFromRows(secondRows), 'sideBySide');
 
   expect(formatRows(chart)).toEqual(rows);
+});
+
+test("the padding under the second chart has the first chart's palette index 0", () => {
+  const second = createChartFromRows(['A'], { palette: [{ hex: '#1A2B3C' }] });
+
+  const chart = combineCharts(createChartFromRows(['B', 'B']), second, 'sideBySide');
+
+  expect(getDisplayedHexRows(chart)[1]).toEqual(['#000000', '#FFFFFF']);
+});
+
+test("the padding displays its column's override of palette index 0", () => {
+  const second = createChartFromRows(['AA'], { columnPalettes: { 1: [2] } });
+
+  const chart = combineCharts(createChartFromRows(['B', 'B']), second, 'sideBySide');
+
+  expect(getDisplayedHexRows(chart)[1]).toEqual(['#000000', '#FFFFFF', '#FF0000']);
 });
 
 test('a combined chart is valid in the chart file format', () => {
