@@ -75,6 +75,10 @@ test('full palette', async ({ page }) => {
 
   await tapOption(page, 'Selected columns');
   await fillField(page, 'Hex', '#1A2B3C');
+  await captureScreenshot(page, 'tools-colors-overwrite');
+
+  await tapOption(page, 'Whole chart');
+  await tapButton(page, 'Add color');
   await captureScreenshot(page, 'tools-colors-refusal');
 });
 

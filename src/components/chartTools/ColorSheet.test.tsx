@@ -2,7 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { dragAlongHeader } from '@dev/testing/canvasTouches';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
-import { createSequentialPalette, getDisplayedHexRows } from '@dev/testing/colorHelpers';
+import {
+  createMulticolorChart,
+  createSequentialPalette,
+  getDisplayedHexRows,
+} from '@dev/testing/colorHelpers';
 import { readStoredChart, renderEditor, type StoredChart } from '@dev/testing/editorScreen';
 import { advanceTime, enterText, pressButton, pressControl } from '@dev/testing/renderApp';
 
@@ -167,13 +171,23 @@ test('Reset removes the column overrides', async () => {
 });
 
 test('a column color that needs a 33rd entry is refused with a message', async () => {
-  await openColorSheet({ ...chart, palette: createSequentialPalette(32) });
+  await openColorSheet(createMulticolorChart(32));
 
   await pressControl('radio', 'Selected columns');
   await enterText('Hex', '#1A2B3C');
 
   expect(screen.getByText(/would need 33 colors, and a chart can have 32/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('a column color in a full palette names the unused color that it replaces', async () => {
+  await openColorSheet({ ...chart, palette: createSequentialPalette(32) });
+
+  await pressControl('radio', 'Selected columns');
+  await enterText('Hex', '#1A2B3C');
+
+  expect(screen.getByText(/this replaces color 32/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeEnabled();
 });
 
 test('an added color is saved with its yarn name', async () => {

@@ -1,14 +1,16 @@
+import Replace from 'lucide-react-native/icons/replace';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { applyColorDraft } from '@/actions/chartTools/applyColorDraft';
+import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useCloseSheet } from '@/contexts/SheetContext';
 import { MAX_PALETTE_SIZE, MAX_YARN_NAME_LENGTH } from '@/domain/chart/chart';
-import { getTargetColor } from '@/domain/colors/colorDraft';
+import { getColorName } from '@/domain/chart/colorName';
+import { findOverwrittenIndex, getTargetColor } from '@/domain/colors/colorDraft';
 import { isColorInColumns } from '@/domain/colors/columnColors';
 import { useColorEditor } from '@/hooks/useColorEditor';
 import { SPACING } from '@/theme/layout';
@@ -21,6 +23,7 @@ import { HexField } from './HexField';
 import { HsbSliders } from './HsbSliders';
 import { RefusalBanner } from './RefusalBanner';
 import { describePaletteRefusal } from './refusals';
+import { useSubmitOperation } from './useSubmitOperation';
 
 interface ColorSheetProps {
   /** Starts on a new color instead of the active one. */
@@ -30,7 +33,7 @@ interface ColorSheetProps {
 export function ColorSheet({ isAddingColor = false }: ColorSheetProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const closeSheet = useCloseSheet();
+  const submitOperation = useSubmitOperation();
   const { draft, dispatch, result, hex, hasChanges, form } = useColorEditor(isAddingColor);
   const { baseChart, target, pendingChange } = draft;
   const colorCount = result.chart.palette.length;
@@ -40,8 +43,19 @@ export function ColorSheet({ isAddingColor = false }: ColorSheetProps): ReactEle
   );
 
   function applyDraft(): void {
-    applyColorDraft(runtime, draft);
-    closeSheet();
+    submitOperation(() => applyColorDraft(runtime, draft));
+  }
+
+  function renderFullPaletteNotice(): ReactElement | null {
+    if (result.isRefused) return <RefusalBanner {...describePaletteRefusal(t, colorCount + 1)} />;
+    const overwrittenIndex = findOverwrittenIndex(draft, result.chart);
+    if (overwrittenIndex === null) return null;
+    const message = t('chartTools.colors.overwrite', {
+      max: MAX_PALETTE_SIZE,
+      number: overwrittenIndex + 1,
+      name: getColorName(baseChart.palette[overwrittenIndex]),
+    });
+    return <Banner icon={Replace} message={message} />;
   }
 
   return (
@@ -53,7 +67,7 @@ export function ColorSheet({ isAddingColor = false }: ColorSheetProps): ReactEle
           : t('chartTools.colors.paletteSize', { colorCount, max: MAX_PALETTE_SIZE })
       }
       headerTrailing={<ApplyButtons canApply={!result.isRefused} onApply={form.handleSubmit(applyDraft)} />}
-      footer={result.isRefused && <RefusalBanner {...describePaletteRefusal(t, colorCount + 1)} />}
+      footer={renderFullPaletteNotice()}
       contentStyle={styles.content}
       hasDragControls
       hasUnsavedChanges={hasChanges}

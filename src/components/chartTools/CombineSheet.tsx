@@ -9,7 +9,6 @@ import { AppText } from '@/components/ui/AppText';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useCloseSheet } from '@/contexts/SheetContext';
 import { combineCharts, getPaddingRowCount, type CombineLayout } from '@/domain/combine/combineCharts';
 import { getCombinedName } from '@/domain/combine/combinedName';
 import { findChartSummary } from '@/domain/library/library';
@@ -19,12 +18,13 @@ import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 import { catchRefusal } from './refusals';
 import { ResultPreviewSheet } from './ResultPreviewSheet';
 import { SecondChartRow } from './SecondChartRow';
+import { useSubmitOperation } from './useSubmitOperation';
 
 export function CombineSheet(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const navigation = useNavigation();
-  const closeSheet = useCloseSheet();
+  const submitOperation = useSubmitOperation();
   const { chartId, chart } = useChartSnapshot();
   // Following the store would renumber the previewed name once the result is added and the sheet closes.
   const [{ library }] = useState(runtime.libraryStore.getState);
@@ -48,7 +48,6 @@ export function CombineSheet(): ReactElement {
   function createCombinedChart(): void {
     if (!first || !second || !combinedChart) return;
     const { id, name } = addCombinedChart(runtime, first, second, combinedChart);
-    closeSheet();
     navigation.navigate('Editor', { chartId: id });
     showToast({ title: t('chartTools.combine.done', { name }) });
   }
@@ -67,7 +66,7 @@ export function CombineSheet(): ReactElement {
         loadState.status === 'failed' ? t('common.chartError', { returnObjects: true }) : outcome?.refusal
       }
       confirmLabel={t('chartTools.combine.confirm')}
-      onConfirm={createCombinedChart}
+      onConfirm={() => submitOperation(createCombinedChart)}
     >
       <SecondChartRow summary={second} onSelect={setSecondChartId} />
       <SegmentedControl

@@ -59,6 +59,8 @@ export function DraftPalette({ draft, previewChart, dispatch }: DraftPaletteProp
   return (
     <View style={styles.row}>
       <ScrollView
+        // The scope changes this view's width, and a remount scrolls to the selected color again.
+        key={target.scope}
         ref={scrollViewRef}
         horizontal
         keyboardShouldPersistTaps="handled"

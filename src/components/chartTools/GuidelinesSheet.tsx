@@ -11,13 +11,13 @@ import { FormStepper } from '@/components/ui/FormStepper';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useCloseSheet } from '@/contexts/SheetContext';
 import { MAX_CHART_WIDTH, MAX_GUIDE_SPACING, type Chart, type Guides } from '@/domain/chart/chart';
 import { getGuidePositions } from '@/domain/chart/guides';
 import { useCanvasOverlay } from '@/hooks/useCanvasOverlay';
 import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 
 import { ApplyButtons } from './ApplyButtons';
+import { useSubmitOperation } from './useSubmitOperation';
 
 const MAX_GUIDE_OFFSET = MAX_CHART_WIDTH - 1;
 const MAX_LISTED_POSITIONS = 4;
@@ -41,7 +41,7 @@ function describeGuides(t: TFunction, chart: Chart): string {
 export function GuidelinesSheet(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const closeSheet = useCloseSheet();
+  const submitOperation = useSubmitOperation();
   const { chart } = useChartSnapshot();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(guidesSchema),
@@ -57,8 +57,7 @@ export function GuidelinesSheet(): ReactElement {
   useCanvasOverlay('previewChart', previewChart);
 
   function applyGuides(guides: Guides): void {
-    commitEdit(runtime, { chart: { ...chart, guides } });
-    closeSheet();
+    submitOperation(() => commitEdit(runtime, { chart: { ...chart, guides } }));
   }
 
   return (

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import CaretsToAxisDashedHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-horizontal';
 import CaretsToAxisDashedVertical from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Copy from 'lucide-react-native/icons/copy';
@@ -10,10 +11,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/showToast';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useCloseSheet } from '@/contexts/SheetContext';
-import type { Axis, IndexRange } from '@/domain/chart/chart';
+import type { Axis, Chart, IndexRange } from '@/domain/chart/chart';
+import { getRowNumberRange } from '@/domain/chart/rowNumbers';
 import { createLineSelection } from '@/domain/chart/selection';
 import {
+  findExcludedRowRange,
   getDefaultLineRange,
   getLineCount,
   getLineNumberRange,
@@ -24,7 +26,7 @@ import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 
 import { InsertLinesForm } from './InsertLinesForm';
 import { LineRangeFields } from './LineRangeFields';
-import { catchRefusal } from './refusals';
+import { useSubmitOperation } from './useSubmitOperation';
 
 interface LineActionsSheetProps {
   axis: Axis;
@@ -32,15 +34,20 @@ interface LineActionsSheetProps {
   range?: IndexRange;
 }
 
+function describeExcludedRows(t: TFunction, chart: Chart, rowRange: IndexRange): string {
+  const count = rowRange.endIndex - rowRange.startIndex;
+  return t('chartTools.row.excluded', { ...getRowNumberRange(chart, rowRange), count });
+}
+
 export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const closeSheet = useCloseSheet();
+  const submitOperation = useSubmitOperation();
   const { chart } = useChartSnapshot();
-  const [numberRange, setNumberRange] = useState(() => {
-    const { selection } = runtime.editorStore.getState();
-    return getLineNumberRange(chart, axis, range ?? getDefaultLineRange(chart, axis, selection));
-  });
+  const [{ selection }] = useState(runtime.editorStore.getState);
+  const [numberRange, setNumberRange] = useState(() =>
+    getLineNumberRange(chart, axis, range ?? getDefaultLineRange(chart, axis, selection)),
+  );
 
   const targetRange = useMemo(() => parseLineRange(chart, axis, numberRange), [chart, axis, numberRange]);
   const targetRegion = useMemo(
@@ -48,24 +55,21 @@ export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactE
     [chart, axis, targetRange],
   );
   const targetCount = numberRange.lastNumber - numberRange.firstNumber + 1;
+  const excludedRows =
+    axis === 'row' && selection && targetRange ? findExcludedRowRange(chart, selection, targetRange) : null;
   useCanvasOverlay('highlightedRegion', targetRegion);
 
   function runOperation(operation: LineOperation): void {
     if (!targetRange) return;
-    const outcome = catchRefusal(t, () => applyLineOperation(runtime, axis, targetRange, operation));
-    if (outcome.refusal) {
-      runtime.services.haptics.playWarning();
-      showToast({ ...outcome.refusal, tone: 'warning' });
-      return;
-    }
-
-    closeSheet();
     const count = operation.type === 'insert' ? operation.count : targetCount;
-    if (outcome.value) {
-      showToast({ title: t(`chartTools.${axis}.${operation.type}Done`, { count }) });
-    } else if (operation.type === 'flip') {
-      showToast({ title: t(`chartTools.${axis}.symmetric`, { count }), tone: 'accent' });
-    }
+    submitOperation(() => {
+      const hasChanged = applyLineOperation(runtime, axis, targetRange, operation);
+      if (hasChanged) {
+        showToast({ title: t(`chartTools.${axis}.${operation.type}Done`, { count }) });
+      } else if (operation.type === 'flip') {
+        showToast({ title: t(`chartTools.${axis}.symmetric`, { count }), tone: 'accent' });
+      }
+    });
   }
 
   return (
@@ -76,6 +80,7 @@ export function LineActionsSheet({ axis, range }: LineActionsSheetProps): ReactE
           ? t(`chartTools.${axis}.target`, { ...numberRange, count: targetCount })
           : t(`chartTools.${axis}.noTarget`)
       }
+      subtitle={excludedRows ? describeExcludedRows(t, chart, excludedRows) : undefined}
       isBackdropTransparent
     >
       <LineRangeFields

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { commitEdit } from '@/actions/editor/commitEdit';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { showToast } from '@/components/ui/showToast';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useCloseSheet } from '@/contexts/SheetContext';
 import { mirrorAndExtend, type MirrorOptions } from '@/domain/lines/mirrorExtend';
 import { useChartSnapshot } from '@/hooks/useChartSnapshot';
 
 import { catchRefusal } from './refusals';
 import { ResultPreviewSheet } from './ResultPreviewSheet';
+import { useSubmitOperation } from './useSubmitOperation';
 
 export function MirrorExtendSheet(): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const closeSheet = useCloseSheet();
+  const submitOperation = useSubmitOperation();
   const { chart } = useChartSnapshot();
   const [side, setSide] = useState<MirrorOptions['side']>('right');
   const [hasSharedCenter, setHasSharedCenter] = useState(false);
@@ -27,8 +28,9 @@ export function MirrorExtendSheet(): ReactElement {
   const isUnchanged = edit?.chart.cells.length === chart.cells.length;
 
   function extendChart(): void {
-    if (edit) commitEdit(runtime, edit);
-    closeSheet();
+    if (!edit || !commitEdit(runtime, edit)) return;
+    const { width, height } = edit.chart;
+    showToast({ title: t('chartTools.mirror.done', { width, height }) });
   }
 
   return (
@@ -39,7 +41,7 @@ export function MirrorExtendSheet(): ReactElement {
       result={{ label: t('chartTools.mirror.result'), chart: edit?.chart }}
       refusal={isUnchanged ? t('chartTools.mirror.nothingToAdd', { returnObjects: true }) : refusal}
       confirmLabel={t('chartTools.mirror.confirm')}
-      onConfirm={extendChart}
+      onConfirm={() => submitOperation(extendChart)}
     >
       <SegmentedControl
         label={t('chartTools.mirror.side')}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addChart } from '@/actions/storage/charts';
 import { createChart, type Chart } from '@/domain/chart/chart';
+import * as lineEdits from '@/domain/lines/lineEdits';
 import { getChartPath } from '@/storage/storagePaths';
 import { launchRuntime, seedStorage } from '@dev/scenarios/seedStorage';
 import { dragAlongHeader, tapHeader } from '@dev/testing/canvasTouches';
@@ -41,6 +42,31 @@ describe('row and column menus', () => {
     await pressButton('Duplicate');
 
     expect(await readStoredRows(storedChart)).toEqual(['ABCBCD', 'AABABB', 'CCCCCD']);
+  });
+
+  test('the menu names the part of a wrapped selection that its target excludes', async () => {
+    await renderEditor(chart);
+    await dragAlongHeader(chart, 'row', 0, 1);
+    await pressButton('Wrap at edges');
+    await pressButton('Nudge up');
+
+    await pressMenuItem('Rows…');
+
+    expect(screen.getByRole('heading', { name: 'Row 3' })).toBeOnTheScreen();
+    expect(screen.getByText('Row 1 of the selection is not included.')).toBeOnTheScreen();
+  });
+
+  test('an unexpected error shows a message and keeps the menu open', async () => {
+    jest.spyOn(lineEdits, 'deleteLines').mockImplementationOnce(() => {
+      throw new RangeError('Array buffer allocation failed');
+    });
+    await renderEditor(chart);
+    await tapHeader(chart, 'row', 0);
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('That change could not be made')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Row 1' })).toBeOnTheScreen();
   });
 
   test('the target can be typed, without a tap on a header', async () => {

@@ -10,7 +10,7 @@ export interface Refusal {
   message: string;
 }
 
-export type Outcome<Value> = { value: Value; refusal?: undefined } | { value?: undefined; refusal: Refusal };
+type Outcome<Value> = { value: Value; refusal?: undefined } | { value?: undefined; refusal: Refusal };
 
 function describeSizeRefusal(t: TFunction, { size: { width, height } }: ChartSizeError): Refusal {
   if (width < 1) return t('chartTools.refusals.noColumns', { returnObjects: true });
@@ -27,19 +27,24 @@ export function describePaletteRefusal(t: TFunction, colorCount: number): Refusa
   return t('chartTools.refusals.tooManyColors', { returnObjects: true, colorCount, max: MAX_PALETTE_SIZE });
 }
 
-/** Runs `operation` and translates a refusal by the domain. Any other error is rethrown. */
+/** Returns null if `error` is not a refusal by the domain. */
+export function describeRefusal(t: TFunction, error: unknown): Refusal | null {
+  if (error instanceof ChartSizeError) return describeSizeRefusal(t, error);
+  if (error instanceof PaletteSizeError) return describePaletteRefusal(t, error.colorCount);
+  if (error instanceof WidthMismatchError) {
+    const { firstWidth, secondWidth } = error;
+    return t('chartTools.refusals.widthMismatch', { returnObjects: true, firstWidth, secondWidth });
+  }
+  return null;
+}
+
+/** For previews computed during render, where any other error reaches the error boundary. */
 export function catchRefusal<Value>(t: TFunction, operation: () => Value): Outcome<Value> {
   try {
     return { value: operation() };
   } catch (error) {
-    if (error instanceof ChartSizeError) return { refusal: describeSizeRefusal(t, error) };
-    if (error instanceof PaletteSizeError) return { refusal: describePaletteRefusal(t, error.colorCount) };
-    if (error instanceof WidthMismatchError) {
-      const { firstWidth, secondWidth } = error;
-      return {
-        refusal: t('chartTools.refusals.widthMismatch', { returnObjects: true, firstWidth, secondWidth }),
-      };
-    }
-    throw error;
+    const refusal = describeRefusal(t, error);
+    if (!refusal) throw error;
+    return { refusal };
   }
 }

@@ -39,7 +39,7 @@ export function PasteBar(): ReactElement | null {
     <FloatingCard>
       <View style={styles.text}>
         <AppText variant="caption" weight="bold" isCompact numberOfLines={2}>
-          {pasteRegion ? formatSelectionLabel(t, chart, pasteRegion) : t('editor.paste.outside')}
+          {pasteRegion && formatSelectionLabel(t, chart, pasteRegion)}
         </AppText>
         <AppText variant="footnote" color={isClipped ? 'warning' : 'textMuted'} isCompact numberOfLines={2}>
           {isClipped
@@ -58,7 +58,6 @@ export function PasteBar(): ReactElement | null {
         <Button
           label={t('editor.paste.confirm')}
           size="small"
-          disabled={!pasteRegion}
           onPress={handleConfirm}
           style={styles.button}
         />

@@ -1,6 +1,12 @@
 import { createChart, type Chart } from '@/domain/chart/chart';
 
-import { getDefaultLineRange, getLineIndexRange, getLineNumberRange, parseLineRange } from './lineRange';
+import {
+  findExcludedRowRange,
+  getDefaultLineRange,
+  getLineIndexRange,
+  getLineNumberRange,
+  parseLineRange,
+} from './lineRange';
 
 const topDownChart = createChart({ width: 6, height: 10 }, 'pickup');
 const bottomUpChart: Chart = { ...topDownChart, rowDirection: 'bottomUp' };
@@ -27,6 +33,22 @@ test('getDefaultLineRange ends a wrapped selection at the bottom edge', () => {
   const selection = { rowIndex: 8, rowCount: 4, columnIndex: 0, columnCount: 6 };
 
   expect(getDefaultLineRange(topDownChart, 'row', selection)).toEqual({ startIndex: 8, endIndex: 10 });
+});
+
+test('getDefaultLineRange returns the top part of a wrapped selection if it is larger', () => {
+  const selection = { rowIndex: 9, rowCount: 3, columnIndex: 0, columnCount: 6 };
+
+  expect(getDefaultLineRange(topDownChart, 'row', selection)).toEqual({ startIndex: 0, endIndex: 2 });
+});
+
+test.each([
+  ['one part', { startIndex: 0, endIndex: 2 }, { startIndex: 9, endIndex: 10 }],
+  ['both parts', { startIndex: 0, endIndex: 10 }, null],
+  ['neither part', { startIndex: 2, endIndex: 9 }, null],
+])('findExcludedRowRange handles a range that overlaps %s of a selection', (_, rowRange, expectedRange) => {
+  const selection = { rowIndex: 9, rowCount: 3, columnIndex: 0, columnCount: 6 };
+
+  expect(findExcludedRowRange(topDownChart, selection, rowRange)).toEqual(expectedRange);
 });
 
 test.each([

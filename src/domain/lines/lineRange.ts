@@ -54,9 +54,25 @@ export function parseLineRange(chart: Chart, axis: Axis, numberRange: NumberRang
   return success ? getLineIndexRange(chart, axis, numberRange) : null;
 }
 
-/** Returns the selected lines, or line number 1. Rows that wrap past the bottom edge are excluded. */
+/** Returns the selected lines, or line number 1. Of a wrapped selection's rows it returns the larger part. */
 export function getDefaultLineRange(chart: Chart, axis: Axis, selection: Selection | null): IndexRange {
   if (!selection) return getLineIndexRange(chart, axis, { firstNumber: 1, lastNumber: 1 });
-  if (axis === 'row') return getSelectionRowRanges(selection, chart.height)[0];
-  return { startIndex: selection.columnIndex, endIndex: selection.columnIndex + selection.columnCount };
+  if (axis === 'column') {
+    return { startIndex: selection.columnIndex, endIndex: selection.columnIndex + selection.columnCount };
+  }
+  const [firstPart, wrappedPart] = getSelectionRowRanges(selection, chart.height);
+  return wrappedPart && wrappedPart.endIndex > selection.rowCount / 2 ? wrappedPart : firstPart;
+}
+
+/** If `rowRange` overlaps only one part of a wrapped `selection`, returns the other part. */
+export function findExcludedRowRange(
+  { height }: ChartSize,
+  selection: Selection,
+  rowRange: IndexRange,
+): IndexRange | null {
+  const parts = getSelectionRowRanges(selection, height);
+  const excludedParts = parts.filter(
+    ({ startIndex, endIndex }) => endIndex <= rowRange.startIndex || startIndex >= rowRange.endIndex,
+  );
+  return parts.length === 2 && excludedParts.length === 1 ? excludedParts[0] : null;
 }
