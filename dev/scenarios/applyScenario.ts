@@ -3,6 +3,7 @@ import { HINT_IDS } from '@/domain/settings';
 import type { Services } from '@/services/services';
 import { CHART_DIRECTORY, getChartPath, INDEX_PATH } from '@/storage/storagePaths';
 
+import { addBenchmarkCharts } from './benchmarkCharts';
 import { addCoverGallery } from './coverGallery';
 import { addLargeCharts, addLargeLibrary } from './largeLibrary';
 import { addLongTextLibrary } from './longTextLibrary';
@@ -52,6 +53,7 @@ async function suspendReads({ services: { documentFileStore } }: Runtime, pathPr
 
 const SCENARIOS: Record<string, Scenario | undefined> = {
   examples: { addData: addSampleLibrary },
+  benchmark: { addData: addBenchmarkCharts },
   covers: { addData: addCoverGallery },
   'large-charts': { addData: addLargeCharts },
   'large-library': { addData: addLargeLibrary },
