@@ -8,6 +8,7 @@ import { createChartBitmap } from '@/rendering/chart/chartBitmap';
 import { createRegion } from '@dev/testing/canvasScenes';
 import { chartArbitrary } from '@dev/testing/chartArbitrary';
 import { createChartFromRows } from '@dev/testing/chartBuilders';
+import { applyRandomEdit, randomEditArbitrary } from '@dev/testing/editArbitrary';
 import { createEditorRuntime, getOpenChart } from '@dev/testing/editorRuntime';
 
 import { commitStroke, movePaste, setStrokeActive } from './canvasCommands';
@@ -79,6 +80,22 @@ test('the updated bitmap equals a rebuilt one after any strokes, previews, undos
 
       const shownChart = runtime.editorStore.getState().previewChart ?? getOpenChart(runtime);
       expect(bitmaps.at(-1)).toEqual([...createChartBitmap(shownChart).pixels]);
+    }),
+  );
+});
+
+test('the updated bitmap equals a rebuilt one after every kind of edit and its undo', async () => {
+  const stepsArbitrary = fc.array(fc.tuple(randomEditArbitrary, fc.boolean()));
+  await fc.assert(
+    fc.asyncProperty(chartArbitrary, stepsArbitrary, async (chart, steps) => {
+      const { runtime, bitmaps } = await watchChart(chart);
+
+      for (const [edit, isUndone] of steps) {
+        applyRandomEdit(runtime, edit);
+        if (isUndone) undoEdit(runtime);
+
+        expect(bitmaps.at(-1)).toEqual([...createChartBitmap(getOpenChart(runtime)).pixels]);
+      }
     }),
   );
 });

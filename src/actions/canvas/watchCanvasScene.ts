@@ -6,6 +6,7 @@ import type { CanvasScene } from '@/domain/canvas/canvasScene';
 import { getChartGrid } from '@/domain/canvas/chartGrid';
 import { getBrushColorSpans, type BrushOptions } from '@/domain/canvas/stroke';
 import type { Chart, IndexRange } from '@/domain/chart/chart';
+import { getChangedRowRanges } from '@/domain/chart/chartEdit';
 import { getSelectionRowRanges } from '@/domain/chart/selection';
 import { copyMotif, pasteMotif } from '@/domain/selection/motif';
 import { getPasteRegion } from '@/domain/selection/pasteTarget';
@@ -112,7 +113,7 @@ function refreshBitmap(
   rowRanges: readonly IndexRange[] | null,
 ): ChartBitmap {
   if (bitmap?.width !== chart.width || bitmap.height !== chart.height) return createChartBitmap(chart);
-  for (const rowRange of rowRanges ?? [{ startIndex: 0, endIndex: chart.height }]) {
+  for (const rowRange of getChangedRowRanges({ chart, changedRowRanges: rowRanges ?? undefined })) {
     updateChartBitmap(bitmap, chart, rowRange);
   }
   return bitmap;
