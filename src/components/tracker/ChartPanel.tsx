@@ -15,7 +15,7 @@ const MIN_OVERVIEW_WIDTH = 32;
 const MAX_OVERVIEW_WIDTH = 72;
 const OVERVIEW_HEIGHT_RATIO = 0.68;
 /** Height divided by width. */
-const MAX_OVERVIEW_ELONGATION = 6;
+const MAX_OVERVIEW_ASPECT_RATIO = 6;
 
 interface ChartPanelProps {
   chartId: string;
@@ -36,7 +36,7 @@ export function ChartPanel({
   const { rowIndex, repeatRange } = position;
   const overviewWidth = Math.round(clampNumber(size.width / 10, MIN_OVERVIEW_WIDTH, MAX_OVERVIEW_WIDTH));
   const overviewHeight = Math.round(
-    Math.min(size.height * OVERVIEW_HEIGHT_RATIO, overviewWidth * MAX_OVERVIEW_ELONGATION),
+    Math.min(size.height * OVERVIEW_HEIGHT_RATIO, overviewWidth * MAX_OVERVIEW_ASPECT_RATIO),
   );
 
   return (

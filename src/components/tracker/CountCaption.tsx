@@ -29,7 +29,9 @@ export function CountCaption({ counts, hasOverflow }: CountCaptionProps): ReactE
       <View style={styles.trailing}>
         {hasOverflow && (
           <AppText variant="caption" color="accent" isCompact style={styles.overflowText}>
-            {t('tracker.counts.overflow', { runCount: runs.length })}
+            {t(pebbleRowKind ? 'tracker.counts.shortOverflow' : 'tracker.counts.overflow', {
+              runCount: runs.length,
+            })}
           </AppText>
         )}
         {pebbleRowKind && (
@@ -46,7 +48,7 @@ export function CountCaption({ counts, hasOverflow }: CountCaptionProps): ReactE
 
 const styles = StyleSheet.create({
   caption: {
-    height: 34,
+    height: 30,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

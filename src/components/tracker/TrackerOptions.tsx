@@ -12,6 +12,9 @@ import { SPACING } from '@/theme/layout';
 
 import { RepeatSheet } from './RepeatSheet';
 
+/** From this row number on, the repeat's label omits its word, so that both pills fit at every text size. */
+const MIN_LONG_ROW_NUMBER = 100;
+
 interface TrackerOptionsProps {
   chart: Chart;
   tracker: Tracker;
@@ -28,12 +31,15 @@ export function TrackerOptions({
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { repeatRange } = tracker.position;
+  const repeatLabel = repeatRange ? t('tracker.repeat.range', { ...repeatRange }) : t('tracker.repeat.title');
+  const isLongRange = repeatRange !== null && repeatRange.lastNumber >= MIN_LONG_ROW_NUMBER;
 
   return (
     <View style={styles.options}>
       <Pill
         icon={Repeat}
-        label={repeatRange ? t('tracker.repeat.range', { ...repeatRange }) : t('tracker.repeat.title')}
+        label={isLongRange ? t('tracker.repeat.shortRange', { ...repeatRange }) : repeatLabel}
+        aria-label={repeatLabel}
         isActive={repeatRange !== null}
         onPress={() => openSheet(<RepeatSheet chart={chart} tracker={tracker} />)}
       />
