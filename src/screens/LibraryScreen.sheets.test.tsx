@@ -181,7 +181,7 @@ describe('the item menu', () => {
   });
 });
 
-test('the chart picker keeps a choice that a later search hides', async () => {
+test('the chart picker keeps a selection that a later search hides', async () => {
   await renderLibrary();
   await pressButton('Gift');
   await pressButton('Add charts');

@@ -1,13 +1,15 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { createFolder } from '@/actions/library/createItems';
 import { setLibraryLayout, setOpenFolder, updateSortOrder } from '@/actions/library/viewSettings';
 import { upsertItems } from '@/domain/library/library';
+import { INDEX_PATH } from '@/storage/storagePaths';
 import { buildFolder, buildNestedFolders } from '@dev/testing/libraryBuilders';
 import { dragItem, getCellPoint, getItemNames, renderLibrary } from '@dev/testing/libraryScreen';
 import { advanceTime, enterText, pressButton, pressControl, relaunchApp } from '@dev/testing/renderApp';
+import { mockSystemBack, pressSystemBack } from '@dev/testing/systemBack';
 
 const SEARCH_LABEL = 'Search charts, folders and projects';
 const ROOT_NAMES = ['Inkle', 'Fern', 'Key', 'Gift'];
@@ -23,7 +25,7 @@ describe('folders', () => {
     expect(getItemNames()).toEqual(['Belts', 'inkle hearts']);
   });
 
-  test('the breadcrumb reaches an ancestor that it has no room to show', async () => {
+  test('the breadcrumb reaches an ancestor in its overflow segment', async () => {
     await renderLibrary((runtime) => {
       runtime.libraryStore.setState(({ library }) => ({
         library: upsertItems(library, buildNestedFolders(10)),
@@ -57,15 +59,31 @@ describe('folders', () => {
     expect(getItemNames()).toEqual(ROOT_NAMES);
   });
 
+  test('after a lost index is reported, every chart can be found', async () => {
+    const services = await renderLibrary();
+    const { files } = services.documentFileStore;
+    for (const path of files.keys()) if (path.startsWith(INDEX_PATH)) files.delete(path);
+    await relaunchApp(services);
+    await advanceTime(300);
+    expect(screen.getByText('Library rebuilt')).toBeOnTheScreen();
+
+    await pressButton('Done');
+    await enterText(SEARCH_LABEL, 'e');
+
+    expect(getItemNames()).toEqual(['Fern', 'inkle hearts', 'Key']);
+  });
+
   test('a change in the Editor renders in the library only on return', async () => {
     await renderLibrary();
     await pressButton('Key');
 
     await pressControl('switch', 'Lock');
 
-    expect(screen.queryByHintText(/Locked/, { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByLabelText('Key', { includeHiddenElements: true })).toHaveAccessibilityValue({
+      text: 'Chart · 3×1 · Pickup',
+    });
     await pressButton('Back');
-    expect(screen.getByHintText('Chart · 3×1 · Pickup · Locked')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Key')).toHaveAccessibilityValue({ text: 'Chart · 3×1 · Pickup · Locked' });
   });
 
   test('a folder of 5,000 items mounts only those near the viewport', async () => {
@@ -82,26 +100,8 @@ describe('folders', () => {
 });
 
 describe('Android Back', () => {
-  let backListeners: Parameters<typeof BackHandler.addEventListener>[1][] = [];
-
-  /** Returns whether a listener handled the press; otherwise Android leaves the app. */
-  async function pressSystemBack(): Promise<boolean> {
-    const isHandled = await act(async () =>
-      backListeners.some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
-    );
-    await advanceTime(300);
-    return isHandled;
-  }
-
-  beforeEach(async () => {
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-      backListeners = [listener, ...backListeners];
-      return { remove: () => void (backListeners = backListeners.filter((other) => other !== listener)) };
-    });
-    await renderLibrary();
-  });
-
-  afterEach(() => jest.mocked(BackHandler.addEventListener).mockRestore());
+  mockSystemBack();
+  beforeEach(() => renderLibrary());
 
   test('goes up one folder', async () => {
     await pressButton('Inkle');
@@ -149,12 +149,33 @@ describe('search', () => {
     expect(result.getByText('Library › Inkle')).toBeOnTheScreen();
   });
 
-  test('a query without results says so', async () => {
+  test('a screen reader announces the number of results', async () => {
+    await renderLibrary();
+
+    await enterText(SEARCH_LABEL, 'ink');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 results');
+  });
+
+  test('a query without results shows the no-results state', async () => {
     await renderLibrary();
 
     await enterText(SEARCH_LABEL, 'tablet');
 
     expect(screen.getByText(/No name in any folder contains “tablet”/)).toBeOnTheScreen();
+  });
+
+  test('a chart created during a search is listed on return from the Editor', async () => {
+    await renderLibrary();
+    await enterText(SEARCH_LABEL, 'tablet');
+    await pressButton('Add');
+    await pressButton('New chart');
+    await enterText('Name', 'Sash');
+    await pressButton('Create chart');
+
+    await pressButton('Back');
+
+    expect(getItemNames()).toEqual(['Sash', ...ROOT_NAMES]);
   });
 
   test('opening a folder among the results ends the search', async () => {

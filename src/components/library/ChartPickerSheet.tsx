@@ -53,7 +53,7 @@ export function ChartPickerSheet({
     );
   }, [library, results, damagedChartIds, excludedChartIds]);
   const { selectedIds, toggleItem } = useItemSelection(charts);
-  const chosenIds = Array.from(selectedIds ?? []);
+  const selectedChartIds = Array.from(selectedIds ?? []);
 
   function confirmSelection(chartIds: string[]): void {
     closeSheet();
@@ -66,13 +66,14 @@ export function ChartPickerSheet({
       label: item.name,
       description: joinDetails([
         formatItemDetails(t, library, item),
-        folderId !== null && formatFolderName(t, library, folderId),
+        folderId !== null &&
+          t('library.chartPicker.location', { name: formatFolderName(t, library, folderId) }),
       ]),
       leading: <ItemCover item={item} width={COVER_WIDTH} />,
     };
     if (mode === 'single') return <ListRow {...rowProps} onPress={() => confirmSelection([item.id])} />;
 
-    const isChecked = chosenIds.includes(item.id);
+    const isChecked = selectedChartIds.includes(item.id);
     return (
       <ListRow
         {...rowProps}
@@ -86,9 +87,9 @@ export function ChartPickerSheet({
 
   const footer = mode === 'multiple' && (
     <Button
-      label={t('library.chartPicker.confirm', { count: chosenIds.length })}
-      disabled={chosenIds.length === 0}
-      onPress={() => confirmSelection(chosenIds)}
+      label={t('library.chartPicker.confirm', { count: selectedChartIds.length })}
+      disabled={selectedChartIds.length === 0}
+      onPress={() => confirmSelection(selectedChartIds)}
     />
   );
   const emptyState = results ? (

@@ -26,7 +26,7 @@ export function LibraryEmptyState({ view, availableHeight }: LibraryEmptyStatePr
   const { t } = useTranslation();
   const runtime = useRuntime();
   const openSheet = useOpenSheet();
-  const hasRoomForPicture = useWindowLayout() !== 'phoneLandscape';
+  const showsIllustration = useWindowLayout() !== 'phoneLandscape';
 
   // Not centered, because the keyboard covers the lower half of the screen.
   if (view.isSearching) return <NoResults query={view.search.query} />;
@@ -43,7 +43,7 @@ export function LibraryEmptyState({ view, availableHeight }: LibraryEmptyStatePr
     <View style={{ minHeight: availableHeight }}>
       {view.folderId === null ? (
         <EmptyState
-          illustration={hasRoomForPicture && <BandFan />}
+          illustration={showsIllustration && <BandFan />}
           title={t('library.empty.title')}
           message={t('library.empty.message')}
         >
@@ -56,7 +56,7 @@ export function LibraryEmptyState({ view, availableHeight }: LibraryEmptyStatePr
         </EmptyState>
       ) : (
         <EmptyState
-          icon={hasRoomForPicture ? FolderOpen : undefined}
+          icon={showsIllustration ? FolderOpen : undefined}
           title={t('library.empty.folderTitle')}
           message={t('library.empty.folderMessage')}
         >

@@ -53,6 +53,12 @@ export function LibraryHeader({ view }: { view: LibraryView }): ReactElement {
     opacity: interpolate(scrollOffset.get(), [0, TITLE_COLLAPSE_OFFSET], [0, 1], 'clamp'),
   }));
 
+  function openAddMenu(): void {
+    // Search results would hide the new item.
+    view.search.setQuery('');
+    openSheet(<AddMenuSheet folderId={view.folderId} onFolderCreated={view.revealItem} />);
+  }
+
   return (
     <View
       style={[
@@ -91,14 +97,7 @@ export function LibraryHeader({ view }: { view: LibraryView }): ReactElement {
               onPress={() => navigation.navigate('Settings')}
             />
           )}
-          <IconButton
-            icon={Plus}
-            label={t('common.add')}
-            variant="primary"
-            onPress={() =>
-              openSheet(<AddMenuSheet folderId={view.folderId} onFolderCreated={view.revealItem} />)
-            }
-          />
+          <IconButton icon={Plus} label={t('common.add')} variant="primary" onPress={openAddMenu} />
         </View>
       )}
     </View>

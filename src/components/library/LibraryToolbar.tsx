@@ -16,6 +16,7 @@ import type { LibraryView } from '@/hooks/library/useLibraryView';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/layout';
 
 import { Breadcrumb } from './Breadcrumb';
+import { ResultCount } from './ResultCount';
 import { DIRECTION_ICONS, SortSheet } from './SortSheet';
 
 export const TOOLBAR_ROW_HEIGHT = MIN_TOUCH_SIZE;
@@ -39,8 +40,8 @@ export function LibraryToolbar({ view }: { view: LibraryView }): ReactElement {
     <Breadcrumb folderPath={folderPath} maxSegmentCount={view.maxSegmentCount} onNavigate={view.openFolder} />
   );
   const itemCount = (
-    <AppText variant="label" isCompact aria-live="polite" style={styles.itemCount}>
-      {t(isSearching ? 'library.search.resultCount' : 'library.itemCount', { count: items.length })}
+    <AppText variant="label" isCompact style={styles.itemCount}>
+      {isSearching ? <ResultCount count={items.length} /> : t('library.itemCount', { count: items.length })}
     </AppText>
   );
 
@@ -53,7 +54,7 @@ export function LibraryToolbar({ view }: { view: LibraryView }): ReactElement {
           icon={isManual ? ArrowUpDown : DIRECTION_ICONS[sortOrder.direction]}
           label={sortOrder.key === 'chartCount' ? t('library.sort.shortChartCount') : sortName}
           aria-label={t('library.sort.button', { order: sortName })}
-          accessibilityHint={isManual ? undefined : t(`library.sort.directions.${sortOrder.direction}`)}
+          aria-valuetext={isManual ? undefined : t(`library.sort.directions.${sortOrder.direction}`)}
           onPress={() => openSheet(<SortSheet />)}
         />
         {!isSearching && (

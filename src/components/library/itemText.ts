@@ -12,13 +12,13 @@ export function joinDetails(details: readonly (string | false)[]): string {
 export function formatDate(
   t: TFunction,
   timestamp: string,
-  wording: 'dates' | 'editDates' | 'wovenDates',
+  keyPrefix: 'dates' | 'editDates' | 'wovenDates',
 ): string {
   const date = dayjs(timestamp);
   const now = dayjs();
-  if (date.isSame(now, 'day')) return t(`library.${wording}.today`);
-  if (date.isSame(now.subtract(1, 'day'), 'day')) return t(`library.${wording}.yesterday`);
-  return t(`library.${wording}.earlier`, {
+  if (date.isSame(now, 'day')) return t(`library.${keyPrefix}.today`);
+  if (date.isSame(now.subtract(1, 'day'), 'day')) return t(`library.${keyPrefix}.yesterday`);
+  return t(`library.${keyPrefix}.earlier`, {
     date: date.format(date.isSame(now, 'year') ? 'MMM D' : 'MMM D, YYYY'),
   });
 }

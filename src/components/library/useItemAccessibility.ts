@@ -28,7 +28,8 @@ export function useItemAccessibility(
     role: isSelected === undefined ? 'button' : 'checkbox',
     'aria-label': item.name,
     'aria-checked': isSelected,
-    accessibilityHint: joinDetails([
+    // A screen reader always speaks the value, whereas the user can turn hints off.
+    'aria-valuetext': joinDetails([
       item.kind !== 'project' && t(`library.kinds.${item.kind}`),
       formatItemDetails(t, view.library, item),
       item.kind === 'chart' && item.locked && t('library.locked'),

@@ -34,7 +34,7 @@ export interface LibraryView {
   /** The offset at which the user left the open folder for one of its subfolders. */
   initialScrollOffset: number;
   revealedItemId: string | null;
-  /** Ends the search and scrolls to an item of the open folder. */
+  /** Scrolls to an item of the open folder. */
   revealItem: (itemId: string) => void;
   openFolder: (folderId: string | null) => void;
 }
@@ -61,11 +61,6 @@ export function useLibraryView(): LibraryView {
   const scrollOffset = useSharedValue(0);
   const [ancestorOffsets, setAncestorOffsets] = useState<ReadonlyMap<string | null, number>>(new Map());
   const [revealedItemId, setRevealedItemId] = useState<string | null>(null);
-
-  function revealItem(itemId: string): void {
-    search.setQuery('');
-    setRevealedItemId(itemId);
-  }
 
   function openFolder(nextFolderId: string | null): void {
     const offsets = new Map(ancestorOffsets).set(folderId, isSearching ? 0 : scrollOffset.get());
@@ -95,7 +90,7 @@ export function useLibraryView(): LibraryView {
     scrollOffset,
     initialScrollOffset: ancestorOffsets.get(folderId) ?? 0,
     revealedItemId,
-    revealItem,
+    revealItem: setRevealedItemId,
     openFolder,
   };
 }
