@@ -55,6 +55,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };
