@@ -9,7 +9,7 @@ import { getChildren, getDescendants } from '@/domain/library/tree';
 import { repairLibrary } from '@/domain/recovery/repairLibrary';
 import { reportError } from '@/services/reportError';
 
-export interface DuplicationResult {
+interface DuplicationResult {
   /** Undefined if the item no longer exists, or is a chart that failed to load. */
   copy: LibraryItem | undefined;
   /** Charts that failed to load, and so have no copy. */

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -33,7 +33,7 @@ export function ProjectMenuSheet({ project, onDeleted }: ProjectMenuSheetProps):
         onPress={() => openSheet(<RenameSheet itemId={project.id} />)}
       />
       <MenuItem
-        icon={Trash2}
+        icon={Trash}
         label={t('tracker.project.delete')}
         isDestructive
         onPress={() => openSheet(<DeleteItemsSheet itemIds={[project.id]} onDeleted={onDeleted} />)}

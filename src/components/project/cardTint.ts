@@ -10,7 +10,7 @@ const LIGHTNESS: Record<ColorScheme, Record<keyof CardTint, number>> = {
   dark: { gradientStart: 14, gradientEnd: 8, border: 20, progress: 58 },
 };
 
-export interface CardTint {
+interface CardTint {
   gradientStart: string;
   gradientEnd: string;
   border: string;

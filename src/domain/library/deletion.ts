@@ -3,7 +3,7 @@ import type { TrackStates } from '@/domain/tracking/trackState';
 import type { Library, LibraryItem, Project } from './library';
 import { getDescendants, getOutermostItems } from './tree';
 
-export interface DeletionPlan {
+interface DeletionPlan {
   /** The requested items, without those inside another requested folder. */
   readonly outermostItems: readonly LibraryItem[];
   /** Everything inside the folders of `outermostItems`. */

@@ -73,7 +73,7 @@ test.each([
   ['inside the viewport', 150, true],
   ['partly under the header', 401, false],
   ['partly below the viewport', -101, false],
-])('isCellVisible judges a cell %s', (_, scrollOffset, isExpectedVisible) => {
+])('isCellVisible classifies a cell %s', (_, scrollOffset, isExpectedVisible) => {
   expect(isCellVisible(grid, 3, scrollOffset)).toBe(isExpectedVisible);
 });
 

@@ -6,7 +6,7 @@ import { sortItems } from './sortItems';
 import type { SortOrder } from './sortOrder';
 
 /** Every item of a library in result order, with its name folded once. */
-export type SearchIndex = readonly { item: LibraryItem; foldedName: string }[];
+type SearchIndex = readonly { item: LibraryItem; foldedName: string }[];
 
 // Letters with a stroke have no Unicode decomposition, and a final sigma is only a form of its case.
 const BASE_LETTERS: Partial<Record<string, string>> = { ø: 'o', ł: 'l', đ: 'd', ŧ: 't', ı: 'i', ς: 'σ' };

@@ -36,6 +36,18 @@ test.each([
 });
 
 test.each([
+  ['accents', ['Sami a', 'Sámi b', 'Sami c']],
+  ['leading zeros', ['Band 0', 'Band 007', 'Band 8']],
+  ['several numbers', ['9×100', '10×9', '10×20']],
+  ['a ten-digit number', ['Band 999999999', 'Band 1000000000', 'Band A']],
+  ['a copy number', ['Band', 'Band (2)', 'Band (10)', 'Bands']],
+])('names with %s sort naturally', (_, expectedNames) => {
+  const items = [...expectedNames].reverse().map((name) => buildChartSummary(name));
+
+  expect(getSortedNames(items, 'name', 'ascending')).toEqual(expectedNames);
+});
+
+test.each([
   ['width', 'ascending', ['Tall', 'Wide', 'Folder', 'Project']],
   ['width', 'descending', ['Wide', 'Tall', 'Folder', 'Project']],
   ['height', 'ascending', ['Wide', 'Tall', 'Folder', 'Project']],

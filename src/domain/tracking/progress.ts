@@ -9,7 +9,7 @@ import {
 
 import { getTrackKey, type TrackState, type TrackStates } from './trackState';
 
-export interface ProjectPosition {
+interface ProjectPosition {
   readonly project: Project;
   readonly summary: ChartSummary;
   readonly rowIndex: number;

@@ -8,7 +8,7 @@ export type StepDirection = 'next' | 'previous';
 
 export type StepOutcome = 'moved' | 'wrapped' | 'startOfChart' | 'endOfChart';
 
-export interface StepResult {
+interface StepResult {
   readonly position: TrackPosition;
   readonly outcome: StepOutcome;
 }

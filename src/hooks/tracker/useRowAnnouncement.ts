@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { formatRun, type RowCounts } from './useRowCounts';
 import type { Tracker } from './useTracker';
@@ -20,10 +20,8 @@ export function useRowAnnouncement(
     pebbleRowKind && t('tracker.pebbleRow', { kind: pebbleRowKind }),
     runs.map((run) => formatRun(run, colors)).join(', '),
   ];
-  const announcement =
-    notice?.type === 'endOfChart' ? t('tracker.status.endOfChart') : sentences.filter(Boolean).join('. ');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(
+    notice?.type === 'endOfChart' ? t('tracker.status.endOfChart') : sentences.filter(Boolean).join('. '),
+  );
 }

@@ -10,8 +10,7 @@ import type { StepDirection } from '@/domain/tracking/rowNavigation';
 import { getTrackKey, type TrackTarget } from '@/domain/tracking/trackState';
 import { EMPTY_SESSION, type WeavingSession } from '@/domain/tracking/weavingSession';
 
-export type TrackerNotice =
-  { type: 'endOfChart' } | { type: 'undo'; message: string; change: PositionChange };
+type TrackerNotice = { type: 'endOfChart' } | { type: 'undo'; message: string; change: PositionChange };
 
 export interface Tracker {
   target: TrackTarget;
