@@ -1,4 +1,4 @@
-import { createChart, getRowCells, type Chart, type PaletteColor } from '@/domain/chart/chart';
+import { createChart, type Chart, type PaletteColor } from '@/domain/chart/chart';
 
 const PALETTE_LETTERS = 'ABCDEFGH';
 
@@ -24,6 +24,10 @@ export function createChartFromRows(rows: string[], overrides: Partial<Chart> = 
     palette: TEST_PALETTE.slice(0, paletteSize),
     ...overrides,
   };
+}
+
+export function getRowCells(chart: Chart, rowIndex: number): Uint8Array {
+  return chart.cells.subarray(rowIndex * chart.width, (rowIndex + 1) * chart.width);
 }
 
 /** The inverse of `createChartFromRows`. */

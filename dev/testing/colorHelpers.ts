@@ -1,4 +1,6 @@
-import { createChart, getRowCells, type Chart, type PaletteColor } from '@/domain/chart/chart';
+import { createChart, type Chart, type PaletteColor } from '@/domain/chart/chart';
+
+import { getRowCells } from './chartBuilders';
 
 /** Returns the displayed hex of each cell by row, computed independently of the code under test. */
 export function getDisplayedHexRows(chart: Chart): string[][] {

@@ -29,8 +29,7 @@ test('sample bands', async ({ page }) => {
   await captureScreenshot(page, 'thumbnails-samples');
 });
 
-test('the live side panel', async ({ page }, { project }) => {
-  test.skip(!project.name.startsWith('tablet'), 'Only the tablet layout has a side panel.');
+test('the live side panel', { tag: '@tablet' }, async ({ page }) => {
   await openChart(page, 'examples', 'Diamond path');
   await page.getByRole('img', { name: 'Live preview of the woven band' }).waitFor();
   await captureScreenshot(page, 'woven-side-panel');

@@ -25,7 +25,7 @@ export async function launchApp(page: Page, scenario?: string): Promise<void> {
 }
 
 /** Returns a text file of the persistent preview storage, or an empty string if it does not exist. */
-export function readStoredFile(page: Page, filePath: string): Promise<string> {
+function readStoredFile(page: Page, filePath: string): Promise<string> {
   return page.evaluate(
     (key) =>
       new Promise<string>((resolve) => {
