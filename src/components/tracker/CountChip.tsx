@@ -1,27 +1,29 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Swatch } from '@/components/ui/Swatch';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { ColorRun } from '@/domain/tracking/colorRuns';
 import { getChipSize } from '@/domain/tracking/countLayout';
-import { formatRun, type RowCounts } from '@/hooks/tracker/useRowCounts';
 
 interface CountChipProps {
-  run: ColorRun;
-  runColors: RowCounts['colors'];
+  runIndex: number;
+  runLength: number;
+  hex: string;
+  label: string;
   /** Includes the system font scale. */
   fontSize: number;
   isHighlighted: boolean;
   /** When undefined, touches pass through to the enclosing `TapArea`. */
-  onPress: ((run: ColorRun) => void) | undefined;
+  onPress: ((runIndex: number) => void) | undefined;
 }
 
-export function CountChip({
-  run,
-  runColors,
+export const CountChip = memo(function CountChip({
+  runIndex,
+  runLength,
+  hex,
+  label,
   fontSize,
   isHighlighted,
   onPress,
@@ -34,28 +36,28 @@ export function CountChip({
   return (
     <Touchable
       role={onPress ? 'button' : 'listitem'}
-      aria-label={formatRun(run, runColors)}
+      aria-label={label}
       aria-selected={isHighlighted}
-      onPress={() => onPress?.(run)}
+      onPress={() => onPress?.(runIndex)}
       style={[
         styles.chip,
-        getChipSize(run, fontSize),
+        getChipSize(runLength, fontSize),
         { gap: 0.3 * fontSize, borderRadius: 0.54 * fontSize },
         colorStyle,
         !onPress && styles.inert,
       ]}
     >
       <Swatch
-        hex={runColors[run.paletteIndex].hex}
+        hex={hex}
         size={0.85 * fontSize}
         style={{ height: 1.25 * fontSize, borderRadius: 0.25 * fontSize }}
       />
       <AppText variant="count" allowFontScaling={false} style={{ fontSize, lineHeight: 1.35 * fontSize }}>
-        {run.length}
+        {runLength}
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', borderWidth: 2 },

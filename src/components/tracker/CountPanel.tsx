@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorRun } from '@/domain/tracking/colorRuns';
 import { COUNT_CHIP_GAP, layOutCounts, type FontSizeRange } from '@/domain/tracking/countLayout';
-import type { RowCounts } from '@/hooks/tracker/useRowCounts';
+import { formatRun, type RowCounts } from '@/hooks/tracker/useRowCounts';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useWindowLayout, type WindowLayout } from '@/hooks/useWindowLayout';
 import { SCREEN_MARGIN } from '@/theme/layout';
@@ -23,7 +23,7 @@ const FONT_SIZE_RANGES: Record<WindowLayout, FontSizeRange> = {
 interface CountPanelProps {
   counts: RowCounts;
   highlightedRun: ColorRun | null;
-  onRunPress: (run: ColorRun) => void;
+  onRunPress: (runIndex: number) => void;
   /** Undefined while tap-anywhere is off. Otherwise it also replaces `onRunPress`. */
   onTap: (() => void) | undefined;
 }
@@ -62,8 +62,10 @@ export function CountPanel({ counts, highlightedRun, onRunPress, onTap }: CountP
               {line.map((run, index) => (
                 <CountChip
                   key={index}
-                  run={run}
-                  runColors={counts.colors}
+                  runIndex={counts.runs.indexOf(run)}
+                  runLength={run.length}
+                  hex={counts.colors[run.paletteIndex].hex}
+                  label={formatRun(run, counts.colors)}
                   fontSize={fontSize}
                   isHighlighted={run === highlightedRun}
                   onPress={onTap ? undefined : onRunPress}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -13,14 +13,14 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet, useOpenSheet } from '@/contexts/SheetContext';
 import { containsNumber } from '@/domain/tracking/repeat';
 import { createRowNumberSchema } from '@/domain/tracking/trackingSchemas';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import type { TrackerControls } from '@/hooks/tracker/useTracker';
 
-export function GoToRowSheet({ tracker }: { tracker: Tracker }): ReactElement {
+export function GoToRowSheet({ controls }: { controls: TrackerControls }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const openSheet = useOpenSheet();
   const closeSheet = useCloseSheet();
-  const { rowNumber: previousNumber, rowCount, repeatRange } = tracker.position;
+  const [{ rowNumber: previousNumber, rowCount, repeatRange }] = useState(controls.getPosition);
   const { control, handleSubmit } = useForm({
     mode: 'onChange',
     resolver: zodResolver(z.object({ rowNumber: createRowNumberSchema(rowCount) })),
@@ -30,9 +30,9 @@ export function GoToRowSheet({ tracker }: { tracker: Tracker }): ReactElement {
   function applyRowNumber(rowNumber: number): void {
     closeSheet();
     if (rowNumber === previousNumber) return;
-    tracker.offerUndo(
+    controls.offerUndo(
       t('tracker.status.moved', { previousNumber, rowNumber }),
-      goToRow(runtime, tracker.target, rowNumber),
+      goToRow(runtime, controls.target, rowNumber),
     );
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,6 +42,10 @@ export function PositionOverview({
 }: PositionOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const overview = useMemo(
+    () => <ChartOverview chartId={chartId} width={width} height={height} />,
+    [chartId, width, height],
+  );
   const rowHeight = height / numbering.height;
   const repeatBounds = repeatRange && getRepeatBounds(numbering, repeatRange, rowHeight);
   const markerTop = (rowIndex + 0.5) * rowHeight - MARKER_HEIGHT / 2;
@@ -55,7 +59,7 @@ export function PositionOverview({
       style={styles.container}
     >
       <View style={[styles.image, { width, height, backgroundColor: colors.control }]}>
-        <ChartOverview chartId={chartId} width={width} height={height} />
+        {overview}
         {repeatBounds && <View style={[dimmingStyle, { bottom: height - repeatBounds.top }]} />}
         {repeatBounds && <View style={[dimmingStyle, { top: repeatBounds.top + repeatBounds.height }]} />}
       </View>

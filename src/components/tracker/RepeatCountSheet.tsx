@@ -11,20 +11,20 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useCloseSheet } from '@/contexts/SheetContext';
 import { MAX_ENTERED_REPEAT_COUNT, repeatCountSchema } from '@/domain/tracking/trackingSchemas';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import type { TrackerControls } from '@/hooks/tracker/useTracker';
 
-export function RepeatCountSheet({ tracker }: { tracker: Tracker }): ReactElement {
+export function RepeatCountSheet({ controls }: { controls: TrackerControls }): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const closeSheet = useCloseSheet();
   const { control, handleSubmit, formState } = useForm({
     mode: 'onChange',
     resolver: zodResolver(z.object({ repeatCount: repeatCountSchema })),
-    defaultValues: { repeatCount: tracker.position.repeatCount },
+    defaultValues: { repeatCount: controls.getPosition().repeatCount },
   });
 
   const submitForm = handleSubmit(({ repeatCount }) => {
-    setRepeatCount(runtime, tracker.target, repeatCount);
+    setRepeatCount(runtime, controls.target, repeatCount);
     closeSheet();
   });
 

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,20 +17,21 @@ import type { NumberRange } from '@/domain/chart/rowNumbers';
 import { findVerticalRepeat } from '@/domain/chart/verticalRepeat';
 import { containsNumber, suggestRepeatRange } from '@/domain/tracking/repeat';
 import { createRepeatRangeSchema } from '@/domain/tracking/trackingSchemas';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import type { TrackerControls } from '@/hooks/tracker/useTracker';
 
 import { RepeatPreview } from './RepeatPreview';
 
 interface RepeatSheetProps {
   chart: Chart;
-  tracker: Tracker;
+  controls: TrackerControls;
 }
 
-export function RepeatSheet({ chart, tracker }: RepeatSheetProps): ReactElement {
+export function RepeatSheet({ chart, controls }: RepeatSheetProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const closeSheet = useCloseSheet();
-  const { target, position } = tracker;
+  const { target } = controls;
+  const [position] = useState(controls.getPosition);
   const detectedRowCount = useMemo(() => findVerticalRepeat(chart), [chart]);
   const suggestedRange = suggestRepeatRange(chart.height, detectedRowCount, position.rowNumber);
   const schema = createRepeatRangeSchema(chart.height);
@@ -52,7 +53,7 @@ export function RepeatSheet({ chart, tracker }: RepeatSheetProps): ReactElement 
 
   function handleClear(): void {
     closeSheet();
-    tracker.offerUndo(t('tracker.repeat.cleared'), clearRepeat(runtime, target));
+    controls.offerUndo(t('tracker.repeat.cleared'), clearRepeat(runtime, target));
   }
 
   const submitForm = handleSubmit((range) => {
@@ -60,7 +61,7 @@ export function RepeatSheet({ chart, tracker }: RepeatSheetProps): ReactElement 
     const change = setRepeat(runtime, target, range);
     if (containsNumber(range, position.rowNumber)) return;
     const rowNumbers = { previousNumber: position.rowNumber, rowNumber: range.firstNumber };
-    tracker.offerUndo(t('tracker.status.moved', rowNumbers), change);
+    controls.offerUndo(t('tracker.status.moved', rowNumbers), change);
   });
 
   const footer = (

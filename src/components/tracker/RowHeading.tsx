@@ -38,7 +38,7 @@ export function RowHeading({ tracker }: { tracker: Tracker }): ReactElement {
       </AppText>
       {repeatRange && (
         <Touchable
-          onPress={() => openSheet(<RepeatCountSheet tracker={tracker} />)}
+          onPress={() => openSheet(<RepeatCountSheet controls={tracker.controls} />)}
           style={styles.repeatCount}
         >
           <AppText

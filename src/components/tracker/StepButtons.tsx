@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { clampNumber } from '@/domain/clampNumber';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import type { StepDirection } from '@/domain/tracking/rowNavigation';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
@@ -14,7 +14,12 @@ const TABLET_BUTTON_HEIGHT = 112;
 const MIN_PHONE_BUTTON_HEIGHT = 60;
 const MAX_PHONE_BUTTON_HEIGHT = 76;
 
-export function StepButtons({ tracker }: { tracker: Tracker }): ReactElement {
+interface StepButtonsProps {
+  isFirstRow: boolean;
+  onStep: (direction: StepDirection) => void;
+}
+
+export const StepButtons = memo(function StepButtons({ isFirstRow, onStep }: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const minHeight =
@@ -29,20 +34,20 @@ export function StepButtons({ tracker }: { tracker: Tracker }): ReactElement {
         icon={ChevronLeft}
         variant="secondary"
         size="large"
-        disabled={tracker.position.isFirstRow}
-        onPress={() => tracker.moveRow('previous')}
+        disabled={isFirstRow}
+        onPress={() => onStep('previous')}
         style={[styles.previous, { minHeight }]}
       />
       <Button
         label={t('tracker.next')}
         trailingIcon={ChevronRight}
         size="large"
-        onPress={() => tracker.moveRow('next')}
+        onPress={() => onStep('next')}
         style={[styles.next, { minHeight }]}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_MARGIN },

@@ -1,12 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useOpenSheet } from '@/contexts/SheetContext';
 import type { ChartSummary, Project } from '@/domain/library/library';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import type { TrackerControls } from '@/hooks/tracker/useTracker';
 
 import { TrackerMenuSheet } from './TrackerMenuSheet';
 
@@ -14,23 +14,27 @@ interface TrackerHeaderProps {
   project: Project;
   summary: ChartSummary;
   /** Undefined while the chart loads. */
-  tracker?: Tracker;
+  controls?: TrackerControls;
 }
 
-export function TrackerHeader({ project, summary, tracker }: TrackerHeaderProps): ReactElement {
+export const TrackerHeader = memo(function TrackerHeader({
+  project,
+  summary,
+  controls,
+}: TrackerHeaderProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const subtitle = project.name === summary.name ? t(`common.weaveTypes.${summary.weaveType}`) : project.name;
 
   return (
     <ScreenHeader title={summary.name} subtitle={subtitle}>
-      {tracker && (
+      {controls && (
         <IconButton
           icon={Ellipsis}
           label={t('common.more')}
-          onPress={() => openSheet(<TrackerMenuSheet chartName={summary.name} tracker={tracker} />)}
+          onPress={() => openSheet(<TrackerMenuSheet chartName={summary.name} controls={controls} />)}
         />
       )}
     </ScreenHeader>
   );
-}
+});

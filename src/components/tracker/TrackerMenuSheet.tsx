@@ -5,7 +5,7 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Tally5 from 'lucide-react-native/icons/tally-5';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { restartChart } from '@/actions/tracker/positionChanges';
@@ -14,7 +14,7 @@ import { MenuItem } from '@/components/ui/MenuItem';
 import { Sheet } from '@/components/ui/Sheet';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useOpenSheet } from '@/contexts/SheetContext';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import type { TrackerControls } from '@/hooks/tracker/useTracker';
 
 import { GoToRowSheet } from './GoToRowSheet';
 import { ReadingDirectionSheet } from './ReadingDirectionSheet';
@@ -22,16 +22,16 @@ import { RepeatCountSheet } from './RepeatCountSheet';
 
 interface TrackerMenuSheetProps {
   chartName: string;
-  tracker: Tracker;
+  controls: TrackerControls;
 }
 
-export function TrackerMenuSheet({ chartName, tracker }: TrackerMenuSheetProps): ReactElement {
+export function TrackerMenuSheet({ chartName, controls }: TrackerMenuSheetProps): ReactElement {
   const { t } = useTranslation();
   const runtime = useRuntime();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { projectId, chartId } = tracker.target;
-  const { rowNumber, rowCount, repeatRange } = tracker.position;
+  const { projectId, chartId } = controls.target;
+  const [{ rowNumber, rowCount, repeatRange }] = useState(controls.getPosition);
 
   return (
     <Sheet
@@ -43,19 +43,21 @@ export function TrackerMenuSheet({ chartName, tracker }: TrackerMenuSheetProps):
       <MenuItem
         icon={CornerDownRight}
         label={t('tracker.goToRow.title')}
-        onPress={() => openSheet(<GoToRowSheet tracker={tracker} />)}
+        onPress={() => openSheet(<GoToRowSheet controls={controls} />)}
       />
       <MenuItem
         icon={RotateCcw}
         label={t('tracker.startOver.title')}
         description={t('tracker.startOver.description', { rowNumber: repeatRange?.firstNumber ?? 1 })}
-        onPress={() => tracker.offerUndo(t('tracker.startOver.done'), restartChart(runtime, tracker.target))}
+        onPress={() =>
+          controls.offerUndo(t('tracker.startOver.done'), restartChart(runtime, controls.target))
+        }
       />
       {repeatRange && (
         <MenuItem
           icon={Tally5}
           label={t('tracker.repeatCount.title')}
-          onPress={() => openSheet(<RepeatCountSheet tracker={tracker} />)}
+          onPress={() => openSheet(<RepeatCountSheet controls={controls} />)}
         />
       )}
       <MenuItem

@@ -1,13 +1,18 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Pill } from '@/components/ui/Pill';
+import { useRuntime } from '@/contexts/RuntimeContext';
 import { useOpenSheet } from '@/contexts/SheetContext';
 import type { Chart } from '@/domain/chart/chart';
-import type { Tracker } from '@/hooks/tracker/useTracker';
+import { getDisplayedPosition } from '@/domain/tracking/displayedPosition';
+import { getTrackKey } from '@/domain/tracking/trackState';
+import type { TrackerControls } from '@/hooks/tracker/useTracker';
 import { SPACING } from '@/theme/layout';
 
 import { RepeatSheet } from './RepeatSheet';
@@ -17,20 +22,26 @@ const MIN_LONG_ROW_NUMBER = 100;
 
 interface TrackerOptionsProps {
   chart: Chart;
-  tracker: Tracker;
+  controls: TrackerControls;
   isTapAnywhereEnabled: boolean;
   onTapAnywhereChange: (isEnabled: boolean) => void;
 }
 
-export function TrackerOptions({
+export const TrackerOptions = memo(function TrackerOptions({
   chart,
-  tracker,
+  controls,
   isTapAnywhereEnabled,
   onTapAnywhereChange,
 }: TrackerOptionsProps): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
-  const { repeatRange } = tracker.position;
+  const repeatRange = useStore(
+    useRuntime().trackerStore,
+    useShallow(
+      ({ trackStates }) =>
+        getDisplayedPosition(chart, trackStates.get(getTrackKey(controls.target))).repeatRange,
+    ),
+  );
   const repeatLabel = repeatRange ? t('tracker.repeat.range', { ...repeatRange }) : t('tracker.repeat.title');
   const isLongRange = repeatRange !== null && repeatRange.lastNumber >= MIN_LONG_ROW_NUMBER;
 
@@ -41,7 +52,7 @@ export function TrackerOptions({
         label={isLongRange ? t('tracker.repeat.shortRange', { ...repeatRange }) : repeatLabel}
         aria-label={repeatLabel}
         isActive={repeatRange !== null}
-        onPress={() => openSheet(<RepeatSheet chart={chart} tracker={tracker} />)}
+        onPress={() => openSheet(<RepeatSheet chart={chart} controls={controls} />)}
       />
       <Pill
         icon={Pointer}
@@ -54,7 +65,7 @@ export function TrackerOptions({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 6 },

@@ -44,7 +44,7 @@ export function TrackerStatus({
     );
   }
   if (notice?.type === 'undo') {
-    const undoAction = { label: t('common.undo'), onPress: () => tracker.undoChange(notice.change) };
+    const undoAction = { label: t('common.undo'), onPress: () => tracker.controls.undoChange(notice.change) };
     return <Banner icon={CornerDownRight} message={notice.message} action={undoAction} isCompact />;
   }
   if (lastWovenAt === null || sessionStartRow === null) return null;

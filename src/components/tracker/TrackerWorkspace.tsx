@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Chart } from '@/domain/chart/chart';
 import type { ChartSummary, Project } from '@/domain/library/library';
-import type { ColorRun } from '@/domain/tracking/colorRuns';
 import { useRowAnnouncement } from '@/hooks/tracker/useRowAnnouncement';
 import { useRowCounts } from '@/hooks/tracker/useRowCounts';
+import { useRunHighlight } from '@/hooks/tracker/useRunHighlight';
 import { useTracker } from '@/hooks/tracker/useTracker';
 import { useTrackerKeys } from '@/hooks/tracker/useTrackerKeys';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -44,20 +44,20 @@ export function TrackerWorkspace({
   const insets = useSafeAreaInsets();
   const windowLayout = useWindowLayout();
   const tracker = useTracker({ projectId: project.id, chartId: summary.id }, chart);
-  const counts = useRowCounts(chart, tracker.position.rowIndex);
-  const [selectedRun, setSelectedRun] = useState<ColorRun | null>(null);
-  useTrackerKeys(tracker.moveRow);
+  const { controls, position } = tracker;
+  const counts = useRowCounts(chart, position.rowIndex);
+  const { selectedRun, toggleRun } = useRunHighlight(counts.runs);
+  useTrackerKeys(controls.moveRow);
   useRowAnnouncement(tracker, counts);
 
   const hasSidePanel = windowLayout !== 'phone';
-  const handleTap = isTapAnywhereEnabled ? () => tracker.moveRow('next') : undefined;
-  const highlightedRun =
-    !isTapAnywhereEnabled && selectedRun && counts.runs.includes(selectedRun) ? selectedRun : null;
+  const handleTap = isTapAnywhereEnabled ? () => controls.moveRow('next') : undefined;
+  const highlightedRun = isTapAnywhereEnabled ? null : selectedRun;
   const heading = <RowHeading tracker={tracker} />;
   const options = (
     <TrackerOptions
       chart={chart}
-      tracker={tracker}
+      controls={controls}
       isTapAnywhereEnabled={isTapAnywhereEnabled}
       onTapAnywhereChange={onTapAnywhereChange}
     />
@@ -72,14 +72,14 @@ export function TrackerWorkspace({
       ]}
     >
       <TapArea onTap={handleTap} style={styles.chartPanel}>
-        <TrackerHeader project={project} summary={summary} tracker={tracker} />
+        <TrackerHeader project={project} summary={summary} controls={controls} />
         <View style={styles.chartColumn}>
           {!hasSidePanel && heading}
           {!hasSidePanel && options}
           <ChartPanel
             chartId={summary.id}
             chart={chart}
-            position={tracker.position}
+            position={position}
             countDirection={counts.direction}
             highlightedRun={highlightedRun}
           />
@@ -96,7 +96,7 @@ export function TrackerWorkspace({
         <CountPanel
           counts={counts}
           highlightedRun={highlightedRun}
-          onRunPress={(run) => setSelectedRun(run === highlightedRun ? null : run)}
+          onRunPress={toggleRun}
           onTap={handleTap}
         />
         <TapArea onTap={handleTap} style={styles.status}>
@@ -107,7 +107,7 @@ export function TrackerWorkspace({
             onOpenChart={onOpenChart}
           />
         </TapArea>
-        <StepButtons tracker={tracker} />
+        <StepButtons isFirstRow={position.isFirstRow} onStep={controls.moveRow} />
       </View>
     </View>
   );

@@ -33,15 +33,15 @@ function getChipHeight(fontSize: number): number {
   return Math.max(MIN_CHIP_HEIGHT, Math.round(2 * fontSize));
 }
 
-export function getChipSize(run: ColorRun, fontSize: number): Size {
-  return { width: getChipWidth(String(run.length).length, fontSize), height: getChipHeight(fontSize) };
+export function getChipSize(runLength: number, fontSize: number): Size {
+  return { width: getChipWidth(String(runLength).length, fontSize), height: getChipHeight(fontSize) };
 }
 
 function wrapRuns(runs: readonly ColorRun[], size: Size, fontSize: number): CountLayout {
   const lines: ColorRun[][] = [];
   let remainingWidth = 0;
   for (const run of runs) {
-    const { width } = getChipSize(run, fontSize);
+    const { width } = getChipSize(run.length, fontSize);
     if (width > remainingWidth) {
       lines.push([]);
       remainingWidth = size.width;
