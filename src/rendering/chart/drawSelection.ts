@@ -4,12 +4,15 @@ import { getFloatingRegion, splitRegion } from '@/domain/canvas/canvasScene';
 import { getChartRect, getRegionRect } from '@/domain/canvas/chartGrid';
 import { inflateRect, type Rect } from '@/domain/canvas/geometry';
 import { getSelectionHandles } from '@/domain/canvas/selectionHandles';
-import type { ThemeColors } from '@/theme/colors';
+import { THEME_COLORS } from '@/theme/colors';
 
 import { drawCellRegion } from './drawChart';
 import type { EditorView } from './editorView';
 import { createFillPaint, createStrokePaint } from './paints';
 
+// The outline lies on the chart, whose colors do not follow the theme.
+const OUTLINE_COLOR = THEME_COLORS.light.accent;
+const CONTRAST_COLOR = THEME_COLORS.light.onAccent;
 const OUTLINE_WIDTH = 2.5;
 const INNER_LINE_WIDTH = 1.5;
 const DASH_LENGTH = 5;
@@ -49,21 +52,21 @@ export function drawNudgedCells(canvas: SkCanvas, image: SkImage, view: EditorVi
 }
 
 /** Two contrasting lines, so that the outline shows on any cell color without tinting the cells. */
-function drawOutline(canvas: SkCanvas, rect: Rect, colors: ThemeColors): void {
+function drawOutline(canvas: SkCanvas, rect: Rect): void {
   'worklet';
-  const innerPaint = createStrokePaint(colors.onAccent, 2 * INNER_LINE_WIDTH);
-  const outerPaint = createStrokePaint(colors.accent, OUTLINE_WIDTH);
+  const innerPaint = createStrokePaint(CONTRAST_COLOR, 2 * INNER_LINE_WIDTH);
+  const outerPaint = createStrokePaint(OUTLINE_COLOR, OUTLINE_WIDTH);
   canvas.drawRect(rect, innerPaint);
   canvas.drawRect(inflateRect(rect, OUTLINE_WIDTH / 2), outerPaint);
   innerPaint.dispose();
   outerPaint.dispose();
 }
 
-function drawDashedOutline(canvas: SkCanvas, rect: Rect, colors: ThemeColors): void {
+function drawDashedOutline(canvas: SkCanvas, rect: Rect): void {
   'worklet';
   const dashEffect = Skia.PathEffect.MakeDash([DASH_LENGTH, DASH_LENGTH], 0);
-  const gapPaint = createStrokePaint(colors.onAccent, OUTLINE_WIDTH);
-  const dashPaint = createStrokePaint(colors.accent, OUTLINE_WIDTH);
+  const gapPaint = createStrokePaint(CONTRAST_COLOR, OUTLINE_WIDTH);
+  const dashPaint = createStrokePaint(OUTLINE_COLOR, OUTLINE_WIDTH);
   dashPaint.setPathEffect(dashEffect);
   canvas.drawRect(rect, gapPaint);
   canvas.drawRect(rect, dashPaint);
@@ -75,7 +78,7 @@ function drawDashedOutline(canvas: SkCanvas, rect: Rect, colors: ThemeColors): v
 /** The selection is dashed while a floating duplicate or a highlighted region is the active one. */
 export function drawRegionOutlines(canvas: SkCanvas, view: EditorView): void {
   'worklet';
-  const { scene, grid, viewport, colors } = view;
+  const { scene, grid, viewport } = view;
   const floatingRegion = getFloatingRegion(scene);
   const activeParts = scene.highlightedRegion ? splitRegion(grid, scene.highlightedRegion) : [];
   if (floatingRegion) activeParts.push(floatingRegion);
@@ -85,20 +88,17 @@ export function drawRegionOutlines(canvas: SkCanvas, view: EditorView): void {
   canvas.clipRect(inflateRect(view.bounds, OUTLINE_WIDTH), ClipOp.Intersect, false);
   if (floatingRegion) drawShadow(canvas, getRegionRect(grid, viewport, floatingRegion));
   for (const part of scene.selection ? splitRegion(grid, scene.selection) : []) {
-    drawSelectionOutline(canvas, getRegionRect(grid, view.selectionViewport, part), colors);
+    drawSelectionOutline(canvas, getRegionRect(grid, view.selectionViewport, part));
   }
-  for (const part of activeParts) drawOutline(canvas, getRegionRect(grid, viewport, part), colors);
+  for (const part of activeParts) drawOutline(canvas, getRegionRect(grid, viewport, part));
   canvas.restore();
 }
 
-export function drawSelectionHandles(
-  canvas: SkCanvas,
-  { scene, selectionViewport, colors }: EditorView,
-): void {
+export function drawSelectionHandles(canvas: SkCanvas, { scene, selectionViewport }: EditorView): void {
   'worklet';
   for (const { x, y } of getSelectionHandles(scene, selectionViewport)) {
-    const ringPaint = createFillPaint(colors.onAccent);
-    const fillPaint = createFillPaint(colors.accent);
+    const ringPaint = createFillPaint(CONTRAST_COLOR);
+    const fillPaint = createFillPaint(OUTLINE_COLOR);
     canvas.drawCircle(x, y, HANDLE_RADIUS + HANDLE_RING_WIDTH, ringPaint);
     canvas.drawCircle(x, y, HANDLE_RADIUS, fillPaint);
     ringPaint.dispose();
